@@ -1,0 +1,2 @@
+// Babel configuration shared by Metro and Jest.
+module.exports = { presets: ['babel-preset-expo'] }

@@ -1,0 +1,2 @@
+// Replaces the native modules that Jest cannot load.
+require('react-native-reanimated').setUpTests()

@@ -1,0 +1,58 @@
+// Change making: the fewest pieces that pay an amount from a limited supply.
+import { MAX_CHANGE_DUE } from '../constants/limits'
+import { searchChange } from './changeSearch'
+import { tabulateChange } from './changeTable'
+
+// One search step costs several table cells, so an abandoned search adds only a fraction.
+const TABLE_CELLS_PER_SEARCH_STEP = 20
+const MIN_SEARCH_STEPS = 1_000
+
+/**
+ * Returns { changeCounts, shortfall }: the fewest pieces that pay the largest payable amount not
+ * above amountDue, and the unpaid remainder. Negative counts are treated as 0.
+ */
+export function calculateChange(amountDue, denominationCounts) {
+  if (!Number.isSafeInteger(amountDue) || amountDue < 0) {
+    throw new RangeError(`amountDue must be a non-negative integer, received ${amountDue}`)
+  }
+  const supply = listUsableSupply(amountDue, denominationCounts)
+  // The search solves real currencies in microseconds but has no useful worst-case bound. The table
+  // is always linear in amountDue, so it takes over when the search reaches its step limit.
+  const usedCounts =
+    searchChange(amountDue, supply, getStepLimit(amountDue, supply.length)) ??
+    tabulateChange(amountDue, supply)
+
+  const changeCounts = {}
+  let shortfall = amountDue
+  for (let index = supply.length - 1; index >= 0; index--) {
+    if (usedCounts[index] === 0) continue
+    changeCounts[supply[index].denomination] = usedCounts[index]
+    shortfall -= supply[index].denomination * usedCounts[index]
+  }
+  return { changeCounts, shortfall }
+}
+
+/** Returns the fewest pieces that sum to amount from an unlimited supply, or null if none do. */
+export function findFewestPieces(amount, denominations) {
+  const unlimitedCounts = Object.fromEntries(denominations.map((value) => [value, Infinity]))
+  const { changeCounts, shortfall } = calculateChange(amount, unlimitedCounts)
+  return shortfall === 0 ? changeCounts : null
+}
+
+/** Returns [{ denomination, count }], largest first, limited to the pieces that fit in amountDue. */
+function listUsableSupply(amountDue, denominationCounts) {
+  const supply = []
+  for (const key of Object.keys(denominationCounts)) {
+    const denomination = Number(key)
+    const count = Math.min(denominationCounts[key], Math.floor(amountDue / denomination))
+    if (count > 0) supply.push({ denomination, count })
+  }
+  // Integer keys enumerate in ascending order.
+  return supply.reverse()
+}
+
+function getStepLimit(amountDue, denominationCount) {
+  // A cart total can exceed MAX_CHANGE_DUE, where the table would not fit in memory.
+  if (amountDue > MAX_CHANGE_DUE) return Infinity
+  return MIN_SEARCH_STEPS + (amountDue * denominationCount) / TABLE_CELLS_PER_SEARCH_STEP
+}

@@ -9,7 +9,7 @@ const MIN_SEARCH_STEPS = 1_000
 
 /**
  * Returns { changeCounts, shortfall }: the fewest pieces that pay the largest payable amount not
- * above amountDue, and the unpaid remainder. Negative counts are treated as 0.
+ * above amountDue, and the unpaid remainder. Ties favour larger pieces. Negative counts are 0.
  */
 export function calculateChange(amountDue, denominationCounts) {
   if (!Number.isSafeInteger(amountDue) || amountDue < 0) {

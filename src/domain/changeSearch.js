@@ -1,5 +1,5 @@
 // Memoised branch-and-bound search for change over (denomination index, remaining amount).
-import { calculateGcd } from './greatestCommonDivisor'
+import { calculateGcd } from './integerMath'
 
 /**
  * Returns the count used of each supply entry, minimising the shortfall and then the piece count,

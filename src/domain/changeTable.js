@@ -1,39 +1,37 @@
 // Dense bounded-knapsack table for change, in O(denominations × amount / GCD) time.
-import { calculateGcd } from './greatestCommonDivisor'
+import { calculateGcd } from './integerMath'
 
 const UNREACHABLE = 2 ** 29
 
 /**
  * Returns the count used of each supply entry, minimising the shortfall and then the piece count.
- * supply is [{ denomination, count }].
+ * supply is [{ denomination, count }], largest denomination first. Ties favour larger pieces.
  */
 export function tabulateChange(amountDue, supply) {
   if (supply.length === 0) return []
   const gcd = supply.reduce((result, { denomination }) => calculateGcd(result, denomination), 0)
   let amount = Math.floor(amountDue / gcd)
 
-  // rows[index][amount] is the fewest pieces that pay amount from the first index entries.
+  // rows[index][amount] is the fewest pieces that pay amount from the entries from index onwards.
   const rows = [new Int32Array(amount + 1).fill(UNREACHABLE, 1)]
-  supply.forEach(({ denomination, count }, index) => {
+  for (const { denomination, count } of [...supply].reverse()) {
     const stride = denomination / gcd
     const isUnbounded = (count + 1) * stride > amount
-    rows.push(
-      isUnbounded
-        ? buildUnboundedRow(rows[index], stride)
-        : buildBoundedRow(rows[index], stride, count),
+    rows.unshift(
+      isUnbounded ? buildUnboundedRow(rows[0], stride) : buildBoundedRow(rows[0], stride, count),
     )
-  })
-
-  while (rows[supply.length][amount] === UNREACHABLE) amount--
-  const usedCounts = supply.map(() => 0)
-  for (let index = supply.length - 1; index >= 0; index--) {
-    const pieceCount = rows[index + 1][amount]
-    while (rows[index][amount] + usedCounts[index] !== pieceCount) {
-      usedCounts[index]++
-      amount -= supply[index].denomination / gcd
-    }
   }
-  return usedCounts
+
+  while (rows[0][amount] === UNREACHABLE) amount--
+  return supply.map(({ denomination, count }, index) => {
+    const stride = denomination / gcd
+    let usedCount = Math.min(count, Math.floor(amount / stride))
+    while (rows[index + 1][amount - usedCount * stride] + usedCount !== rows[index][amount]) {
+      usedCount--
+    }
+    amount -= usedCount * stride
+    return usedCount
+  })
 }
 
 function buildUnboundedRow(previousRow, stride) {

@@ -9,7 +9,7 @@ module.exports = defineConfig([
   expoConfig,
   { files: ['**/*.test.{js,jsx}', 'test/**'], ...jestPlugin.configs['flat/recommended'] },
   {
-    files: ['*.config.js', 'bench/**', 'test/**', '**/*.test.{js,jsx}'],
+    files: ['**/*.config.js', 'scripts/**', 'e2e/**', 'bench/**', 'test/**', '**/*.test.{js,jsx}'],
     languageOptions: { globals: globals.node },
   },
 ])

@@ -1,0 +1,10 @@
+// Read access to the bundled guide plates.
+import bundledPlates from '../../assets/guide/plates.json'
+
+/** Every plate, in id order. */
+export const GUIDE_PLATES = bundledPlates
+
+/** Returns the plate with the numeric id, or null when there is none. */
+export function getPlate(id) {
+  return GUIDE_PLATES.find((plate) => plate.id === id) ?? null
+}

@@ -1,0 +1,9 @@
+// A horizontal rule.
+import { View } from 'react-native'
+
+import { useTheme } from '../context/ThemeContext'
+
+export default function Divider({ style }) {
+  const { colors } = useTheme()
+  return <View style={[{ height: 1, backgroundColor: colors.border }, style]} />
+}

@@ -1,0 +1,64 @@
+// A modal layer with a scrim at the app root. It is hidden while its screen is not focused.
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native'
+import { useContext, useEffect, useEffectEvent, useLayoutEffect, useSyncExternalStore } from 'react'
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native'
+
+import { ForwardedProvider, Portal } from '../context/OverlayContext'
+import { useStyles } from '../hooks/useStyles'
+import KeyboardAvoider from './KeyboardAvoider'
+
+/** onClose runs on a scrim press, the Android back button and the iOS escape gesture. */
+export default function Overlay({ onClose, children }) {
+  const navigation = useContext(NavigationContext)
+  const route = useContext(NavigationRouteContext)
+
+  function subscribeToFocus(onChange) {
+    const removers = ['focus', 'blur'].map((type) => navigation?.addListener(type, onChange))
+    return () => removers.forEach((removeListener) => removeListener?.())
+  }
+  const isFocused = useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? true)
+
+  if (!isFocused) return null
+  return (
+    <ForwardedProvider context={NavigationContext} value={navigation}>
+      <ForwardedProvider context={NavigationRouteContext} value={route}>
+        <ModalLayer onClose={onClose}>{children}</ModalLayer>
+      </ForwardedProvider>
+    </ForwardedProvider>
+  )
+}
+
+function ModalLayer({ onClose, children }) {
+  const styles = useStyles(createStyles)
+
+  // Runs before the portal content mounts, so an autoFocus input in it keeps its keyboard.
+  useLayoutEffect(() => {
+    Keyboard.dismiss()
+  }, [])
+
+  // BackHandler calls the newest listener first, so subscribing once keeps the stacking order.
+  const handleBackPress = useEffectEvent(() => {
+    onClose()
+    return true
+  })
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress())
+    return () => subscription.remove()
+  }, [])
+
+  return (
+    <Portal>
+      <View onAccessibilityEscape={() => onClose()} style={styles.layer}>
+        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
+        <KeyboardAvoider>{children}</KeyboardAvoider>
+      </View>
+    </Portal>
+  )
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    layer: { flex: 1 },
+    scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  })

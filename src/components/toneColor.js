@@ -1,0 +1,7 @@
+// Resolves the tone prop of text and icons.
+const TONE_ALIASES = { default: 'text', secondary: 'textSecondary' }
+
+/** tone is 'default', 'secondary', a palette role such as 'danger', or a hue name. */
+export function getToneColor(colors, tone) {
+  return colors.hues[tone]?.text ?? colors[TONE_ALIASES[tone] ?? tone]
+}

@@ -1,0 +1,11 @@
+// Classifies the window size.
+import { useWindowDimensions } from 'react-native'
+
+const MIN_WIDE_WIDTH = 700
+const MAX_SHORT_HEIGHT = 680
+
+/** isWide: a tablet or a phone in landscape. isShort: a small phone or a phone in landscape. */
+export function useLayout() {
+  const { width, height } = useWindowDimensions()
+  return { width, isWide: width >= MIN_WIDE_WIDTH, isShort: height <= MAX_SHORT_HEIGHT }
+}

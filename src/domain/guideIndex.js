@@ -3,7 +3,10 @@ import MiniSearch from 'minisearch'
 import { GUIDE_PLATES } from './guidePlates'
 import { getIndexTerms, isStopWord, normalizeWord, splitWords } from './guideTerms'
 
-const FIELD_BOOSTS = { title: 4, keywords: 3, topic: 1, body: 1 }
+const FIELD_BOOSTS = { title: 3, keywords: 3, topic: 1, body: 1 }
+// Scores add up over a prefix's completions. A low weight keeps a common stem ("sell": selling,
+// seller, sells) from outscoring a rare word.
+const MATCH_WEIGHTS = { prefix: 0.1 }
 
 let bundledIndex = null
 
@@ -32,7 +35,11 @@ export function createGuideIndex(plates) {
       fieldName === 'keywords' ? plate.keywords.join(' ') : plate[fieldName],
     tokenize: splitWords,
     processTerm: createTermProcessor(),
-    searchOptions: { boost: FIELD_BOOSTS, processTerm: (term) => term },
+    searchOptions: {
+      boost: FIELD_BOOSTS,
+      weights: MATCH_WEIGHTS,
+      processTerm: (term) => term,
+    },
   })
   index.addAll(plates)
   return index

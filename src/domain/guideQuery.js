@@ -42,8 +42,17 @@ function buildSubquery(index, word, isLastWord) {
   )
 }
 
+// MiniSearch measures rarity per field, so "sell", which few titles but most bodies hold, would
+// outweigh a rare word. The boost is the inverse document frequency over whole plates.
+function boostByRarity(index, subquery) {
+  const matchCount = Math.max(index.search(subquery).length, 1)
+  return { ...subquery, boostTerm: () => Math.log(1 + index.documentCount / matchCount) }
+}
+
 /** Returns one subquery of index per word of query. Stop words count only when they are alone. */
 export function buildSubqueries(index, query) {
   const words = getSignificantWords(query)
-  return words.map((word, wordIndex) => buildSubquery(index, word, wordIndex === words.length - 1))
+  return words
+    .map((word, wordIndex) => buildSubquery(index, word, wordIndex === words.length - 1))
+    .map((subquery) => boostByRarity(index, subquery))
 }

@@ -1,12 +1,10 @@
-// Ranks guide plates against a query or against another plate.
+// Ranks guide plates against a query.
 import { getGuideIndex } from './guideIndex'
 import { getPlate, GUIDE_PLATES } from './guidePlates'
 import { buildSubqueries } from './guideQuery'
-import { isStopWord, normalizeWord, splitWords, stemWord } from './guideTerms'
 
 // A plate that matches only some query words must reach this fraction of the best score.
 const MIN_PARTIAL_SCORE_RATIO = 0.15
-const RELATED_PLATE_COUNT = 3
 
 function rankPlates(query, isInTopic) {
   const index = getGuideIndex()
@@ -37,19 +35,4 @@ export function searchPlates({ query = '', topic = null } = {}) {
   const isInTopic = (plate) => !topic || plate.topic === topic
   if (query.trim() !== '') return rankPlates(query, isInTopic)
   return GUIDE_PLATES.filter(isInTopic).map((plate) => ({ plate, matchedTerms: [] }))
-}
-
-/** Returns the three plates that best match the title, topic and keywords of plate id. */
-export function getRelatedPlates(id) {
-  const plate = getPlate(id)
-  if (!plate) return []
-  const terms = splitWords([plate.title, plate.topic, ...plate.keywords].join(' '))
-    .map(normalizeWord)
-    .filter((word) => !isStopWord(word))
-    .map(stemWord)
-  return getGuideIndex()
-    .search({ queries: [...new Set(terms)] })
-    .filter((hit) => hit.id !== id)
-    .slice(0, RELATED_PLATE_COUNT)
-    .map((hit) => getPlate(hit.id))
 }

@@ -1,5 +1,5 @@
 // Opens the system photo picker, which needs no permission, and makes a thumbnail.
-import { File } from 'expo-file-system'
+import { File, Paths } from 'expo-file-system'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { launchImageLibraryAsync } from 'expo-image-picker'
 import { runBestEffort } from './runBestEffort'
@@ -27,22 +27,23 @@ async function saveThumbnail(sourceUri) {
   }
 }
 
-function deleteCacheFile(uri) {
-  return runBestEffort(`Deleting ${uri}`, () => new File(uri).delete())
+// A URI outside the app's cache could be the user's original, which must never be deleted.
+async function deleteCacheFile(uri) {
+  if (!uri.startsWith(Paths.cache.uri)) return
+  await runBestEffort(`Deleting ${uri}`, () => new File(uri).delete())
 }
 
 /** Returns a square JPEG thumbnail as base64, or null when the user cancels. */
 async function pickPhoto() {
   const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] })
   if (canceled) return null
-  // The picker returns its own copy in the app's cache, never the original.
-  const [{ uri: copyUri }] = assets
+  const [{ uri: pickedUri }] = assets
   try {
-    const thumbnail = await saveThumbnail(copyUri)
+    const thumbnail = await saveThumbnail(pickedUri)
     await deleteCacheFile(thumbnail.uri)
     return thumbnail.base64
   } finally {
-    await deleteCacheFile(copyUri)
+    await deleteCacheFile(pickedUri)
   }
 }
 

@@ -6,7 +6,7 @@ const ALLOWED_LAYERS = {
   domain: ['constants'],
   formats: ['domain', 'constants'],
   database: ['formats', 'domain', 'constants'],
-  services: ['constants'],
+  services: ['formats', 'constants'],
   context: ['hooks', 'components', 'database', 'formats', 'domain', 'constants'],
   hooks: ['context', 'components', 'database', 'formats', 'domain', 'constants'],
   components: ['context', 'hooks', 'database', 'formats', 'domain', 'constants'],

@@ -31,7 +31,7 @@ export default function DenominationGrid({
         return (
           <View key={denomination} style={styles.cell}>
             <Card style={[styles.card, isNarrow && styles.narrowCard]}>
-              <View style={styles.summary}>
+              <View style={[styles.summary, isNarrow && styles.narrowSummary]}>
                 <BillTag denomination={denomination} money={money} />
                 <AppText variant="caption" tone="secondary" isTabular style={styles.subtotal}>
                   {money.formatAmount(denomination * count)}
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
   },
   narrowCard: { paddingHorizontal: 3 },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  narrowSummary: { paddingHorizontal: SPACING.xs },
   subtotal: { marginLeft: 'auto', paddingRight: 2 },
 })

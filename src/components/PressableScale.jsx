@@ -23,7 +23,8 @@ export default function PressableScale({
 }) {
   const { haptics } = useServices()
   const isMotionReduced = useReducedMotion()
-  const [isPressed, setIsPressed] = useState(false)
+  const [isPointerDown, setIsPointerDown] = useState(false)
+  const isPressed = isPointerDown && !isDisabled
 
   function handlePress() {
     if (haptic === 'tap') haptics.playTap()
@@ -40,8 +41,8 @@ export default function PressableScale({
       role={role}
       disabled={isDisabled}
       onPress={handlePress}
-      onPressIn={() => setIsPressed(true)}
-      onPressOut={() => setIsPressed(false)}
+      onPressIn={() => setIsPointerDown(true)}
+      onPressOut={() => setIsPointerDown(false)}
       style={[style, pressStyle]}
       {...pressableProps}
     />

@@ -10,7 +10,7 @@ import KeyboardAvoider from './KeyboardAvoider'
 import ScreenHeader from './ScreenHeader'
 
 /**
- * Without a title there is no header. Inside a tab the top and bottom insets are left to the event
+ * With title undefined there is no header. Inside a tab the top and bottom insets are left to the event
  * header and the tab bar. With isScrollable the children get the gutter and a 12-point gap; without
  * it they fill the screen unpadded. toolbar and footer are pinned above and below them.
  */
@@ -41,7 +41,7 @@ export default function Screen({
 
   return (
     <View style={[styles.screen, insetStyle]}>
-      {title ? (
+      {title !== undefined ? (
         <ScreenHeader
           title={title}
           subtitle={subtitle}

@@ -6,7 +6,7 @@ export function getButtonColors(colors, variant) {
     primary: [colors.accent, colors.onAccent],
     dark: [colors.inverse, colors.onInverse],
     secondary: [colors.card, colors.text, colors.border],
-    outline: [colors.raised, colors.text, colors.border],
+    outline: [colors.page, colors.text, colors.border],
     text: [colors.transparent, colors.positive],
     plain: [colors.transparent, colors.text],
     destructive: [colors.hues.red.fill, colors.hues.red.text],

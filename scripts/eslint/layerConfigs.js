@@ -13,7 +13,7 @@ const ALLOWED_LAYERS = {
   screens: ['context', 'hooks', 'components', 'database', 'formats', 'domain', 'constants'],
   navigation: ['screens', 'context', 'hooks', 'components', 'database', 'domain', 'constants'],
 }
-const PURE_LAYERS = ['domain', 'formats', 'database']
+const PURE_LAYERS = ['domain', 'formats']
 
 const BANNED_PATHS = [
   {

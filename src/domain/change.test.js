@@ -88,11 +88,11 @@ describe('calculateChange', () => {
     )
   })
 
-  test('the search picks the same pieces as the table on drawers too large for brute force', () => {
-    const drawers = buildDrawerArbitrary(fc.constantFrom(...EURO_DENOMINATIONS, 25), {
-      maxKeys: 13,
-      maxCount: 15,
-    })
+  test.each([
+    ['many denominations', { maxKeys: 13, maxCount: 15 }],
+    ['many pieces', { maxKeys: 4, maxCount: 500 }],
+  ])('the search picks the same pieces as the table with %s', (_, drawerSize) => {
+    const drawers = buildDrawerArbitrary(fc.constantFrom(...EURO_DENOMINATIONS, 25), drawerSize)
     fc.assert(
       fc.property(fc.nat(10_000), drawers, (amountDue, drawerCounts) => {
         const supply = listSupply(drawerCounts)

@@ -7,6 +7,7 @@ import { calculateGcd } from './integerMath'
  */
 export function searchChange(amountDue, supply, stepLimit) {
   const { smallerValues, minShortfall } = calculateBounds(amountDue, supply)
+  const maxSkippedCounts = listMaxSkippedCounts(amountDue, supply)
   const fewestPiecesByState = new Map()
   const usedCounts = supply.map(() => 0)
   let best = { shortfall: Infinity, pieceCount: Infinity, usedCounts }
@@ -25,8 +26,9 @@ export function searchChange(amountDue, supply, stepLimit) {
     const { denomination, count: availableCount } = supply[index]
     const nextDenomination = supply[index + 1]?.denomination ?? 1
     const maxCount = Math.min(availableCount, Math.floor(remaining / denomination))
+    const minCount = Math.max(0, maxCount - maxSkippedCounts[index])
     // Both lower bounds grow as count falls, so the first count that fails one ends the loop.
-    for (let count = maxCount; count >= 0 && ++stepCount <= stepLimit; count--) {
+    for (let count = maxCount; count >= minCount && ++stepCount <= stepLimit; count--) {
       const rest = remaining - count * denomination
       const shortfallBound = Math.max(minShortfall, rest - smallerValues[index])
       if (shortfallBound > best.shortfall) break
@@ -61,4 +63,20 @@ function calculateBounds(amountDue, supply) {
     minShortfall = Math.max(minShortfall, (amountDue % gcd) - smallerValue)
   }
   return { smallerValues, minShortfall }
+}
+
+/**
+ * Returns, for each entry, how far below the greedy count an optimal result can be. While pieces of
+ * an entry are left over, no smaller denomination pays their common multiple or more, because the
+ * larger pieces would pay that part with fewer.
+ */
+function listMaxSkippedCounts(amountDue, supply) {
+  const maxSkippedCounts = supply.map(() => Infinity)
+  let commonMultiple = 1
+  for (let index = supply.length - 1; index >= 0 && commonMultiple <= amountDue; index--) {
+    const { denomination } = supply[index]
+    commonMultiple *= denomination / calculateGcd(denomination, commonMultiple)
+    maxSkippedCounts[index] = ((supply.length - 1 - index) * commonMultiple) / denomination
+  }
+  return maxSkippedCounts
 }

@@ -1,0 +1,94 @@
+// Adds many variants at once, from a file or from another event. Existing variants are skipped.
+import { MAX_QTY } from '../constants/limits'
+import { parseOrThrow } from '../domain/schemas/fields'
+import { productSchema, variantSchema } from '../domain/schemas/stock'
+import { getDefaultChipColor, getNameKey, partitionStockRows } from '../domain/stock'
+import { deleteEmptyDeals, selectDeals } from './dealRepository'
+import { requireEditableEvent } from './eventGuards'
+import { selectProductRecords } from './productRepository'
+import { insertRecords, selectNextSortOrder } from './records'
+import { assertVariantLimit, selectVariants } from './variantRepository'
+
+const OPENING_QTY_BY_MODE = {
+  opening: (variant) => variant.openingQty,
+  leftover: (variant) => Math.min(Math.max(variant.remainingQty, 0), MAX_QTY),
+  zero: () => 0,
+}
+
+async function insertStockRows(database, connection, eventId, rows) {
+  const storedVariants = await selectVariants(connection, eventId)
+  const { newRows, existingRows } = partitionStockRows(rows, storedVariants)
+  await assertVariantLimit(connection, eventId, newRows.length)
+
+  const storedProducts = await selectProductRecords(connection, eventId)
+  const productsByKey = new Map(storedProducts.map((product) => [getNameKey(product.name), product]))
+  const firstSortOrder = await selectNextSortOrder(connection, 'products', eventId)
+  const newProducts = []
+
+  function findOrCreateProduct({ productName, category, productPhotoId }) {
+    const key = getNameKey(productName)
+    if (!productsByKey.has(key)) {
+      const product = {
+        id: database.createId(),
+        eventId,
+        ...parseOrThrow(productSchema, { name: productName, category, photoId: productPhotoId }),
+        sortOrder: firstSortOrder + newProducts.length,
+      }
+      productsByKey.set(key, product)
+      newProducts.push(product)
+    }
+    return productsByKey.get(key)
+  }
+
+  const firstVariantSortOrder = Math.max(-1, ...storedVariants.map((variant) => variant.sortOrder)) + 1
+  const newVariants = newRows.map((row, rowIndex) => {
+    const product = findOrCreateProduct(row)
+    const chipColor = row.chipColor ?? getDefaultChipColor(product.sortOrder)
+    return {
+      id: database.createId(),
+      productId: product.id,
+      ...parseOrThrow(variantSchema, { ...row, label: row.variantLabel, chipColor }),
+      dealId: row.dealId ?? null,
+      sortOrder: firstVariantSortOrder + rowIndex,
+    }
+  })
+
+  await insertRecords(connection, 'products', newProducts)
+  await insertRecords(connection, 'variants', newVariants)
+  return { addedCount: newRows.length, skippedCount: existingRows.length }
+}
+
+/** Adds rows in the form that parseStockFile gives. Returns { addedCount, skippedCount }. */
+export function importStock(database, eventId, rows) {
+  return database.write(async (connection) => {
+    await requireEditableEvent(connection, eventId)
+    return insertStockRows(database, connection, eventId, rows)
+  })
+}
+
+/**
+ * Copies products with their deals and photos. qtyMode is 'opening', 'leftover' or 'zero'.
+ * Returns { addedCount, skippedCount }.
+ */
+export function copyProducts(database, eventId, { sourceEventId, qtyMode }) {
+  return database.write(async (connection) => {
+    await requireEditableEvent(connection, eventId)
+    const sourceDeals = await selectDeals(connection, sourceEventId)
+    const dealCopies = new Map(
+      sourceDeals.map(({ id, tiers }) => [id, { id: database.createId(), eventId, tiers }]),
+    )
+    await insertRecords(connection, 'deals', [...dealCopies.values()])
+
+    const sourceVariants = await selectVariants(connection, sourceEventId)
+    const rows = sourceVariants.map((variant) => ({
+      ...variant,
+      variantLabel: variant.label,
+      openingQty: OPENING_QTY_BY_MODE[qtyMode](variant),
+      restockedQty: 0,
+      dealId: dealCopies.get(variant.dealId)?.id,
+    }))
+    const result = await insertStockRows(database, connection, eventId, rows)
+    await deleteEmptyDeals(connection, eventId)
+    return result
+  })
+}

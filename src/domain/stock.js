@@ -1,0 +1,39 @@
+// Rules about variants that screens, queues and reports share.
+import { HUE_NAMES } from '../constants/theme'
+
+/** Returns the product name and the variant label, or one of them when they are the same. */
+export function getVariantName({ productName, label }) {
+  return productName === label ? label : `${productName} · ${label}`
+}
+
+export function isBelowThreshold({ remainingQty, restockThreshold }) {
+  return restockThreshold > 0 && remainingQty < restockThreshold
+}
+
+/** Returns the chip colour that the product at productIndex starts with. */
+export function getDefaultChipColor(productIndex) {
+  return HUE_NAMES[productIndex % HUE_NAMES.length]
+}
+
+/** Returns the key under which two names count as the same. Case is ignored; accents are not. */
+export function getNameKey(name) {
+  return name.normalize('NFKC').toLowerCase()
+}
+
+function getVariantKey(productName, label) {
+  return JSON.stringify([getNameKey(productName), getNameKey(label)])
+}
+
+/** Splits rows ({ productName, variantLabel }) by whether variants or an earlier row holds them. */
+export function partitionStockRows(rows, variants) {
+  const knownKeys = new Set(variants.map(({ productName, label }) => getVariantKey(productName, label)))
+  const newRows = []
+  const existingRows = []
+  for (const row of rows) {
+    const key = getVariantKey(row.productName, row.variantLabel)
+    const target = knownKeys.has(key) ? existingRows : newRows
+    target.push(row)
+    knownKeys.add(key)
+  }
+  return { newRows, existingRows }
+}

@@ -32,7 +32,10 @@ function createPhoneProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setupPhoneMocks.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setupPhoneMocks.js',
+      '<rootDir>/test/setupTextDecoding.js',
+    ],
     testMatch: ['<rootDir>/{src,test}/**/*.test.{js,jsx}'],
     testPathIgnorePatterns: NODE_TEST_DIRECTORIES,
   }

@@ -60,7 +60,12 @@ export async function createOpenEvent({ event, variant, floatCounts = { 500: 5, 
 
 /** Returns the input of recordSale for qty of one variant, paid by card unless payment is given. */
 export function buildSale({ variant, qty = 1, payment = { paymentLabel: 'Card/other' } }) {
-  const line = { variantId: variant.id, qty, unitPrice: variant.price, lineTotal: variant.price * qty }
+  const line = {
+    variantId: variant.id,
+    qty,
+    unitPrice: variant.price,
+    lineTotal: variant.price * qty,
+  }
   return { id: randomUUID(), eventId: variant.eventId, lines: [line], payment }
 }
 

@@ -1,4 +1,3 @@
-import './setupTextDecoding'
 import { toLocalDate } from '../src/domain/dates'
 import { parseStockFile } from '../src/formats/stockImport'
 import { setTimeZone } from './setTimeZone'

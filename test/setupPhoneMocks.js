@@ -1,2 +1,26 @@
 // Replaces the native modules that Jest cannot load.
-require('react-native-reanimated').setUpTests()
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { configure } from '@testing-library/react-native'
+import { setUpTests } from 'react-native-reanimated'
+
+setUpTests()
+
+// The first render in a test file also compiles the modules that React Native loads lazily.
+configure({ asyncUtilTimeout: 15_000 })
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+)
+
+// Jest has no layout engine, so FlashList gets a fixed viewport and fixed item sizes.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewport = { x: 0, y: 0, width: 390, height: 900 }
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 80 }),
+  }
+})
+
+beforeEach(() => AsyncStorage.clear())

@@ -102,6 +102,7 @@ export function voidCashMovement(database, movementId) {
     if (movement.isVoided) return
     await updateRecord(connection, 'cashMovements', movementId, { isVoided: true })
     await connection.runAsync('DELETE FROM expenses WHERE cashMovementId = ?', [movementId])
-    if (movement.saleId) await updateRecord(connection, 'sales', movement.saleId, { voidKind: null })
+    if (movement.saleId)
+      await updateRecord(connection, 'sales', movement.saleId, { voidKind: null })
   })
 }

@@ -31,7 +31,9 @@ export function listProducts(database, eventId) {
 async function assertUniqueProductName(connection, eventId, productId, name) {
   const products = await selectProductRecords(connection, eventId)
   const nameKey = getNameKey(name)
-  if (products.some((product) => product.id !== productId && getNameKey(product.name) === nameKey)) {
+  if (
+    products.some((product) => product.id !== productId && getNameKey(product.name) === nameKey)
+  ) {
     throw new RuleError('Another product has this name. Add a variant to it instead.', 'name')
   }
 }

@@ -78,7 +78,8 @@ async function settleSale(connection, event, { total, sequence }, payment) {
   const drawerCounts = await selectDrawerCounts(connection, event.id, sequence)
   const result = settlePayment({ total, payment, drawerCounts })
   const { settlement } = result
-  if (settlement) assertEventDenominations(event, settlement.tenderedCounts, settlement.changeCounts)
+  if (settlement)
+    assertEventDenominations(event, settlement.tenderedCounts, settlement.changeCounts)
   return result
 }
 
@@ -135,9 +136,11 @@ export function updateSalePayment(database, saleId, payment) {
 /** Deletes the sale, and its refund if it has one. Does nothing when it is already gone. */
 export function undoSale(database, saleId) {
   return database.write(async (connection, change) => {
-    const lines = await selectRecords(connection, 'SELECT variantId FROM saleLines WHERE saleId = ?', [
-      saleId,
-    ])
+    const lines = await selectRecords(
+      connection,
+      'SELECT variantId FROM saleLines WHERE saleId = ?',
+      [saleId],
+    )
     change.soldVariantIds = listVariantIds(lines)
     if (lines.length === 0) return
     await requireEditableRecord(connection, 'sales', saleId)

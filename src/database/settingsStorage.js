@@ -1,5 +1,6 @@
 // Settings, stored as one JSON value in AsyncStorage.
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { parseOrThrow } from '../domain/schemas/fields'
 import { DEFAULT_SETTINGS, settingsSchema } from '../domain/schemas/settings'
 
 const SETTINGS_KEY = 'settings'
@@ -14,8 +15,11 @@ export async function loadSettings() {
   }
 }
 
-export function storeSettings(settings) {
-  return AsyncStorage.setItem(SETTINGS_KEY, JSON.stringify(settings))
+/** Merges changes into the stored settings and returns the result. */
+export async function updateStoredSettings(changes) {
+  const settings = parseOrThrow(settingsSchema, { ...(await loadSettings()), ...changes })
+  await AsyncStorage.setItem(SETTINGS_KEY, JSON.stringify(settings))
+  return settings
 }
 
 /** Removes every AsyncStorage key. AsyncStorage.clear rejects on iOS when nothing was ever stored. */

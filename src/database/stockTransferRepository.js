@@ -21,7 +21,9 @@ async function insertStockRows(database, connection, eventId, rows) {
   await assertVariantLimit(connection, eventId, newRows.length)
 
   const storedProducts = await selectProductRecords(connection, eventId)
-  const productsByKey = new Map(storedProducts.map((product) => [getNameKey(product.name), product]))
+  const productsByKey = new Map(
+    storedProducts.map((product) => [getNameKey(product.name), product]),
+  )
   const firstSortOrder = await selectNextSortOrder(connection, 'products', eventId)
   const newProducts = []
 
@@ -40,7 +42,8 @@ async function insertStockRows(database, connection, eventId, rows) {
     return productsByKey.get(key)
   }
 
-  const firstVariantSortOrder = Math.max(-1, ...storedVariants.map((variant) => variant.sortOrder)) + 1
+  const firstVariantSortOrder =
+    Math.max(-1, ...storedVariants.map((variant) => variant.sortOrder)) + 1
   const newVariants = newRows.map((row, rowIndex) => {
     const product = findOrCreateProduct(row)
     const chipColor = row.chipColor ?? getDefaultChipColor(product.sortOrder)

@@ -55,7 +55,9 @@ export function settlePayment({ total, payment, drawerCounts }) {
 
   const changeDue = tendered - total
   if (changeDue > MAX_CHANGE_DUE) {
-    throw new RuleError('That is more change than one sale can give (1,000,000 of the smallest unit)')
+    throw new RuleError(
+      'That is more change than one sale can give (1,000,000 of the smallest unit)',
+    )
   }
   if (keepsChange) return { settlement: { ...settlement, tip: changeDue } }
   if (changeCounts !== null) {

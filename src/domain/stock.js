@@ -26,7 +26,9 @@ function getVariantKey(productName, label) {
 
 /** Splits rows ({ productName, variantLabel }) by whether variants or an earlier row holds them. */
 export function partitionStockRows(rows, variants) {
-  const knownKeys = new Set(variants.map(({ productName, label }) => getVariantKey(productName, label)))
+  const knownKeys = new Set(
+    variants.map(({ productName, label }) => getVariantKey(productName, label)),
+  )
   const newRows = []
   const existingRows = []
   for (const row of rows) {

@@ -2,6 +2,7 @@
 import { registerRootComponent } from 'expo'
 import Constants from 'expo-constants'
 import { randomUUID } from 'expo-crypto'
+import { preventAutoHideAsync } from 'expo-splash-screen'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import App from './App'
 import DatePicker from './src/services/DatePicker'
@@ -13,6 +14,7 @@ import { getLocale } from './src/services/locale'
 import { openDatabase } from './src/services/openDatabase'
 import { pdfExporter } from './src/services/pdfExporter'
 import { photoPicker } from './src/services/photoPicker'
+import { runBestEffort } from './src/services/runBestEffort'
 
 const services = {
   appVersion: Constants.expoConfig.version,
@@ -33,4 +35,8 @@ function PhoneApp() {
   return <App services={services} />
 }
 
+// App hides the splash screen once its first screen is laid out.
+preventAutoHideAsync()
+// The app that received a shared file may read it late, so exports are deleted at the next launch.
+runBestEffort(fileExporter.deleteExportedFiles)
 registerRootComponent(PhoneApp)

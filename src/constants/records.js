@@ -6,7 +6,6 @@ export const VOID_KINDS = ['mistake', 'refund']
 export const CASH_MOVEMENT_KINDS = ['in', 'out', 'break', 'refund']
 export const WRITE_OFF_REASONS = ['damaged', 'lost']
 export const QUEUE_NAMES = ['restock', 'packing', 'loadout']
-export const EXPENSE_CATEGORIES = ['booth', 'travel', 'lodging', 'food', 'supplies', 'other']
 export const THEME_MODES = ['system', 'light', 'dark']
 
 export const DEFAULT_RESTOCK_THRESHOLD = 3

@@ -1,5 +1,6 @@
 // Rules about variants that screens, queues and reports share.
 import { HUE_NAMES } from '../constants/theme'
+import { normalizeText } from './text'
 
 /** Returns the product name and the variant label, or one of them when they are the same. */
 export function getVariantName({ productName, label }) {
@@ -38,4 +39,19 @@ export function partitionStockRows(rows, variants) {
     knownKeys.add(key)
   }
   return { newRows, existingRows }
+}
+
+/** Returns the variants whose product name, label and category together hold every word of query. */
+export function filterVariants(variants, query) {
+  const words = normalizeText(query).split(' ').filter(Boolean)
+  if (words.length === 0) return variants
+  return variants.filter(({ productName, label, category }) => {
+    const searchText = normalizeText(`${productName} ${label} ${category ?? ''}`)
+    return words.every((word) => searchText.includes(word))
+  })
+}
+
+/** "3 for 10.00, 5 for 15.00" */
+export function describeDealTiers(tiers, money) {
+  return tiers.map(({ qty, price }) => `${qty} for ${money.formatAmount(price)}`).join(', ')
 }

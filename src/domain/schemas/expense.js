@@ -1,6 +1,6 @@
 // The fields of an expense that the vendor enters.
 import * as z from 'zod'
-import { EXPENSE_CATEGORIES } from '../../constants/records'
+import { EXPENSE_CATEGORIES } from '../../constants/expenseCategories'
 import { expenseAmountSchema, localDateSchema, noteSchema } from './fields'
 
 export const expenseSchema = z.object({

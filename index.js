@@ -38,5 +38,5 @@ function PhoneApp() {
 // App hides the splash screen once its first screen is laid out.
 preventAutoHideAsync()
 // The app that received a shared file may read it late, so exports are deleted at the next launch.
-runBestEffort(fileExporter.deleteExportedFiles)
+runBestEffort('deleteExportedFiles', fileExporter.deleteExportedFiles)
 registerRootComponent(PhoneApp)

@@ -1,5 +1,6 @@
 // Deals. Membership is variants.dealId, so a variant is in at most one deal.
 import { groupBy } from '../domain/collections'
+import { RuleError } from '../domain/RuleError'
 import { parseOrThrow } from '../domain/schemas/fields'
 import { dealSchema } from '../domain/schemas/stock'
 import { requireEditableEvent, requireEditableRecord } from './eventGuards'
@@ -42,12 +43,13 @@ export function saveDeal(database, eventId, { id = database.createId(), ...input
     const { tiers, variantIds } = parseOrThrow(dealSchema, input)
     await saveRecord(connection, 'deals', id, { tiers }, { eventId })
     await connection.runAsync('UPDATE variants SET dealId = NULL WHERE dealId = ?', [id])
-    await connection.runAsync(
+    const { changes: variantCount } = await connection.runAsync(
       `UPDATE variants SET dealId = ?
        WHERE id IN (SELECT value FROM json_each(?))
          AND productId IN (SELECT id FROM products WHERE eventId = ?)`,
       [id, JSON.stringify(variantIds), eventId],
     )
+    if (variantCount === 0) throw new RuleError('Those items are no longer in Stock', 'variantIds')
     await deleteEmptyDeals(connection, eventId)
     return id
   })

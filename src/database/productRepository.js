@@ -7,7 +7,7 @@ import { getNameKey } from '../domain/stock'
 import { deleteEmptyDeals } from './dealRepository'
 import { requireEditableEvent, requireEditableRecord } from './eventGuards'
 import { deleteUnusedPhotos, storePhoto } from './photoRepository'
-import { deleteRecord, saveRecord, selectNextSortOrder, selectRecords } from './records'
+import { deleteRecord, findRecord, saveRecord, selectNextSortOrder, selectRecords } from './records'
 import { assertVariantLimit, selectProductVariants, selectVariants } from './variantRepository'
 
 export function selectProductRecords(connection, eventId) {
@@ -62,7 +62,9 @@ async function replaceVariants(database, connection, productId, inputs) {
 
   const labelKeys = []
   for (const [sortOrder, { id = database.createId(), ...input }] of inputs.entries()) {
-    const fields = await parseWithPhoto(database, connection, variantSchema, input)
+    const storedVariant = storedVariants.find((variant) => variant.id === id)
+    const mergedInput = { ...storedVariant, ...input }
+    const fields = await parseWithPhoto(database, connection, variantSchema, mergedInput)
     labelKeys.push(getNameKey(fields.label))
     if (!hasUniqueValues(labelKeys)) {
       throw new RuleError('Another variant has this name', `variants.${sortOrder}.label`)
@@ -73,12 +75,14 @@ async function replaceVariants(database, connection, productId, inputs) {
 
 /**
  * Creates the product, or updates the one with input.id. input.variants is the whole list: a stored
- * variant that it omits is deleted. The product and each variant may carry newPhoto. Returns the id.
+ * variant that it omits is deleted. A field that a stored product or variant omits keeps its value.
+ * The product and each variant may carry newPhoto. Returns the id.
  */
 export function saveProduct(database, eventId, { id = database.createId(), variants, ...input }) {
   return database.write(async (connection) => {
     await requireEditableEvent(connection, eventId)
-    const fields = await parseWithPhoto(database, connection, productSchema, input)
+    const mergedInput = { ...(await findRecord(connection, 'products', id)), ...input }
+    const fields = await parseWithPhoto(database, connection, productSchema, mergedInput)
     await assertUniqueProductName(connection, eventId, id, fields.name)
     const sortOrder = await selectNextSortOrder(connection, 'products', eventId)
     await saveRecord(connection, 'products', id, fields, { eventId, sortOrder })

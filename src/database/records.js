@@ -29,6 +29,7 @@ const JSON_COLUMNS = new Set([
   'outCounts',
 ])
 const BOOLEAN_COLUMN_PATTERN = /^(is|has)[A-Z]/
+const PARENT_COLUMNS = ['eventId', 'productId']
 
 // Keeps a multi-row INSERT far below SQLite's limit of 32,766 parameters.
 const INSERT_BATCH_SIZE = 200
@@ -98,10 +99,20 @@ export async function updateRecord(connection, table, id, fields) {
   )
 }
 
-/** Updates `fields` of the record with this id, or inserts it with `fields` and `initialFields`. */
+/**
+ * Updates `fields` of the record with this id, or inserts it with `fields` and `initialFields`.
+ * Throws when the stored record has another parent, whose event the caller has not checked.
+ */
 export async function saveRecord(connection, table, id, fields, initialFields) {
-  if (await findRecord(connection, table, id)) await updateRecord(connection, table, id, fields)
-  else await insertRecord(connection, table, { id, ...initialFields, ...fields })
+  const record = await findRecord(connection, table, id)
+  if (!record) return insertRecord(connection, table, { id, ...initialFields, ...fields })
+  const column = PARENT_COLUMNS.find((name) => record[name] !== initialFields[name])
+  if (column) {
+    throw new Error(
+      `${table} row ${id} has ${column} ${record[column]}, expected ${initialFields[column]}`,
+    )
+  }
+  return updateRecord(connection, table, id, fields)
 }
 
 export async function deleteRecord(connection, table, id) {

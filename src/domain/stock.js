@@ -16,9 +16,9 @@ export function getDefaultChipColor(productIndex) {
   return HUE_NAMES[productIndex % HUE_NAMES.length]
 }
 
-/** Returns the key under which two names count as the same. Case is ignored; accents are not. */
+/** Returns the key under which names are compared. It ignores case and padding, but not accents. */
 export function getNameKey(name) {
-  return name.normalize('NFKC').toLowerCase()
+  return name.normalize('NFKC').trim().toLowerCase()
 }
 
 function getVariantKey(productName, label) {

@@ -17,6 +17,7 @@ import { getCurrency } from '../../constants/currencies'
 import { isLocalDate } from '../dates'
 import { omitZeroCounts } from '../denominationCounts'
 import { RuleError } from '../RuleError'
+import { formatInteger } from '../text'
 
 // Runtime code generation is slower than interpretation on Hermes.
 z.config({ jitless: true })
@@ -58,6 +59,11 @@ function createCountsSchema(maxCount, limitMessage) {
     .transform(omitZeroCounts)
 }
 
+/** Forms name the limit in the event's currency; this wording is for callers that have none. */
+function describeAmountLimit(maxAmount) {
+  return `That amount is too large (at most ${formatInteger(maxAmount)} of the smallest unit)`
+}
+
 export const idSchema = z.string().min(1)
 export const optionalIdSchema = idSchema.nullable().default(null)
 export const localDateSchema = z.string().refine(isLocalDate, 'Choose a date')
@@ -68,11 +74,11 @@ export const noteSchema = createOptionalTextSchema(MAX_NOTE_LENGTH)
 export const queueTextSchema = createRequiredTextSchema(MAX_NOTE_LENGTH, 'Enter an item')
 
 export const amountSchema = z.int().min(0, 'Enter an amount of 0 or more')
-export const priceSchema = amountSchema.max(MAX_PRICE, 'That amount is too large')
+export const priceSchema = amountSchema.max(MAX_PRICE, describeAmountLimit(MAX_PRICE))
 export const expenseAmountSchema = z
   .int()
   .min(1, 'Enter an amount above 0')
-  .max(MAX_EXPENSE_AMOUNT, 'That amount is too large')
+  .max(MAX_EXPENSE_AMOUNT, describeAmountLimit(MAX_EXPENSE_AMOUNT))
 
 const QTY_MESSAGE = 'Enter a whole number from 0 to 9,999'
 const POSITIVE_QTY_MESSAGE = 'Enter a whole number from 1 to 9,999'
@@ -89,7 +95,7 @@ export const currencySchema = z
 export const denominationSchema = z
   .int()
   .min(1, 'Enter an amount above 0')
-  .max(MAX_DENOMINATION, 'That amount is too large')
+  .max(MAX_DENOMINATION, describeAmountLimit(MAX_DENOMINATION))
 
 export const denominationsSchema = z
   .array(denominationSchema)

@@ -6,15 +6,18 @@ import { useTheme } from '../context/ThemeContext'
 import AppText from './AppText'
 import Card from './Card'
 import FitText from './FitText'
+import PressableScale from './PressableScale'
 
-/** edge is 'green', 'cyan', 'orange' or 'violet'. */
-export default function StatTile({ label, value, detail, edge = 'green', tone, style }) {
+/** edge is 'green', 'cyan', 'orange' or 'violet'. The tile is a button when onPress is given. */
+export default function StatTile({ label, value, detail, edge = 'green', tone, style, ...props }) {
   const { colors } = useTheme()
+  const Container = props.onPress ? PressableScale : View
   return (
-    <View
+    <Container
       accessible
       aria-label={[label, value, detail].filter(Boolean).join(', ')}
       style={[styles.tile, style]}
+      {...props}
     >
       <View style={[styles.edge, { backgroundColor: colors.edges[edge] }]} />
       <Card style={styles.card}>
@@ -30,7 +33,7 @@ export default function StatTile({ label, value, detail, edge = 'green', tone, s
           </AppText>
         ) : null}
       </Card>
-    </View>
+    </Container>
   )
 }
 

@@ -4,6 +4,14 @@ import { useEffect, useEffectEvent, useState } from 'react'
 
 import { useDialog } from '../context/DialogContext'
 
+export const DISCARD_CONFIRMATION = {
+  title: 'Discard changes?',
+  message: 'What you entered here has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+}
+
 /**
  * Returns { leaveScreen }. leaveScreen(navigate) skips the confirmation, for use after a save or a
  * delete; navigate defaults to navigation.goBack.
@@ -14,13 +22,7 @@ export function useDiscardGuard(hasUnsavedChanges) {
   const [pendingExit, setPendingExit] = useState(null)
 
   usePreventRemove(hasUnsavedChanges && !pendingExit, async ({ data }) => {
-    const isConfirmed = await confirm({
-      title: 'Discard changes?',
-      message: 'What you entered here has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    })
+    const isConfirmed = await confirm(DISCARD_CONFIRMATION)
     if (isConfirmed) navigation.dispatch(data.action)
   })
 

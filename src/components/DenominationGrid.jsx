@@ -12,7 +12,10 @@ import Stepper from './Stepper'
 
 const MAX_NARROW_WIDTH = 359
 
-/** counts is { [denomination]: count }. Each stepper is labelled "count of {denomination}". */
+/**
+ * counts is { [denomination]: count }. Each stepper is labelled "count of {denomination}".
+ * getNote(denomination) returns { text, tone } for a line under the stepper.
+ */
 export default function DenominationGrid({
   counts,
   onChange,
@@ -20,6 +23,7 @@ export default function DenominationGrid({
   money,
   maxCount = MAX_PIECES_PER_COUNT,
   isDisabled = false,
+  getNote,
 }) {
   const isNarrow = useLayout().width <= MAX_NARROW_WIDTH
   const sortedDenominations = [...denominations].sort((left, right) => right - left)
@@ -28,6 +32,7 @@ export default function DenominationGrid({
     <View style={styles.grid}>
       {sortedDenominations.map((denomination) => {
         const count = counts[denomination] ?? 0
+        const note = getNote?.(denomination)
         return (
           <View key={denomination} style={styles.cell}>
             <Card style={[styles.card, isNarrow && styles.narrowCard]}>
@@ -46,6 +51,11 @@ export default function DenominationGrid({
                   onChange(omitZeroCounts({ ...counts, [denomination]: nextCount }))
                 }
               />
+              {note ? (
+                <AppText variant="captionStrong" tone={note.tone} align="center">
+                  {note.text}
+                </AppText>
+              ) : null}
             </Card>
           </View>
         )

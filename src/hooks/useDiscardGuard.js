@@ -14,9 +14,9 @@ export const DISCARD_CONFIRMATION = {
 
 /**
  * Returns { leaveScreen }. leaveScreen(navigate) skips the confirmation, for use after a save or a
- * delete; navigate defaults to navigation.goBack.
+ * delete; navigate defaults to navigation.goBack. dialogProps overrides the confirmation's wording.
  */
-export function useDiscardGuard(hasUnsavedChanges) {
+export function useDiscardGuard(hasUnsavedChanges, dialogProps) {
   const navigation = useNavigation()
   const { confirm } = useDialog()
   const [pendingExit, setPendingExit] = useState(null)

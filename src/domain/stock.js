@@ -21,7 +21,8 @@ export function getNameKey(name) {
   return name.normalize('NFKC').trim().toLowerCase()
 }
 
-function getVariantKey(productName, label) {
+/** Returns the key under which two variants of an event count as the same. */
+export function getVariantKey(productName, label) {
   return JSON.stringify([getNameKey(productName), getNameKey(label)])
 }
 

@@ -1,6 +1,7 @@
 // Cleans the names in a stock file and fits them to the length limit.
 import { unescape } from 'html-escaper'
 import { MAX_NAME_LENGTH } from '../../constants/limits'
+import { getNameKey } from '../../domain/stock'
 import { unescapeFormula } from '../csv'
 
 const IRREGULAR_CHARACTER = /[^ -~]| {2}/
@@ -19,9 +20,14 @@ function decodeEntities(text) {
 
 /** Returns the name in a trimmed cell, without the escaping of the program that wrote it. */
 export function cleanName(cell, { hasExactNames, hasHtmlEntities }) {
-  const text = unescapeFormula(hasHtmlEntities ? decodeEntities(cell) : cell)
+  const text = unescapeFormula(hasHtmlEntities ? decodeEntities(cell) : cell).trim()
   if (hasExactNames || !IRREGULAR_CHARACTER.test(text)) return text
   return text.replace(INVISIBLE_CHARACTERS, '').replace(WHITESPACE, ' ').trim().normalize('NFC')
+}
+
+/** Counts code points, as nameSchema does. */
+export function isNameTooLong(name) {
+  return name.length > MAX_NAME_LENGTH && [...name].length > MAX_NAME_LENGTH
 }
 
 function truncateName(name, suffix) {
@@ -43,10 +49,10 @@ export function createNameShortener() {
   const useCounts = new Map()
 
   return function shortenName(name) {
-    if (name.length <= MAX_NAME_LENGTH) return name
+    if (!isNameTooLong(name)) return name
     if (!shortNames.has(name)) {
       // Counted by the shortest cut, which names with different longer cuts can share.
-      const stem = truncateName(name, '… 9999').toLowerCase()
+      const stem = getNameKey(truncateName(name, '… 9999'))
       const useCount = (useCounts.get(stem) ?? 0) + 1
       useCounts.set(stem, useCount)
       shortNames.set(name, truncateName(name, useCount === 1 ? '…' : `… ${useCount}`))

@@ -1,9 +1,10 @@
 // Turns the records of a table into valid stock rows, with an error or warning for the others.
 import { MAX_NAME_LENGTH } from '../../constants/limits'
-import { formatCount, normalizeText } from '../../domain/text'
+import { getVariantKey } from '../../domain/stock'
+import { formatCount } from '../../domain/text'
 import { readEntries } from './entries'
 import { detectLayout } from './layouts'
-import { createNameShortener } from './names'
+import { createNameShortener, isNameTooLong } from './names'
 import { readNumbers } from './numbers'
 
 const REPLACEMENT_CHARACTER = '\uFFFD'
@@ -39,17 +40,11 @@ function createRow(entry, { price, unitCost, openingQty }, shortenName) {
 
 function listRowWarnings(entry, numbers) {
   const { productName, variantLabel, category } = entry
-  const isShortened =
-    Math.max(productName.length, variantLabel.length, category.length) > MAX_NAME_LENGTH
+  const isShortened = [productName, variantLabel, category].some(isNameTooLong)
   return [
     isShortened && `A name is shortened to fit ${MAX_NAME_LENGTH} characters.`,
     numbers.warning,
   ].filter(Boolean)
-}
-
-function getVariantKey({ productName, variantLabel }, { hasExactNames }) {
-  const key = `${productName}\0${variantLabel}`
-  return hasExactNames ? key : normalizeText(key)
 }
 
 function hasSameNumbers(row, otherRow) {
@@ -94,7 +89,7 @@ export function readStockRows(table, columnMapping, { currencyExponent, currency
     }
 
     const row = createRow(entry, numbers, shortenName)
-    const key = getVariantKey(row, layout)
+    const key = getVariantKey(row.productName, row.variantLabel)
     const earlier = acceptedByKey.get(key)
     if (!earlier) {
       acceptedByKey.set(key, { row, rowNumber })

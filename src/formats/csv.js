@@ -1,5 +1,6 @@
 // Writes CSV that Excel opens correctly, and in which text is never run as a formula.
 import Papa from 'papaparse'
+import { createChunkRunner } from './chunks'
 
 const BYTE_ORDER_MARK = '\uFEFF'
 const LINE_ENDING = '\r\n'
@@ -27,18 +28,20 @@ function formatCell({ header, type, getValue }, row) {
   return text
 }
 
+function formatLines(table) {
+  const quotes = (text) => OTHER_DELIMITERS.test(text)
+  return Papa.unparse(table, { newline: LINE_ENDING, quotes }) + LINE_ENDING
+}
+
 /**
- * Returns the text of a CSV file. In a 'number' column, getValue returns a number or plain decimal
- * text such as '-5.00' (formatInput of a money format). Null and undefined give an empty cell.
+ * Resolves to the text of a CSV file. In a 'number' column, getValue returns a number or plain
+ * decimal text such as '-5.00' (formatInput of a money format). Null and undefined give an empty cell.
  */
-export function formatCsv({ columns, rows }) {
-  const table = [
-    columns.map(({ header }) => escapeFormula(header)),
-    ...rows.map((row) => columns.map((column) => formatCell(column, row))),
-  ]
-  const body = Papa.unparse(table, {
-    newline: LINE_ENDING,
-    quotes: (text) => OTHER_DELIMITERS.test(text),
+export async function formatCsv({ columns, rows, onProgress }) {
+  const parts = [BYTE_ORDER_MARK, formatLines([columns.map(({ header }) => escapeFormula(header))])]
+  const runChunks = createChunkRunner(rows.length, onProgress)
+  await runChunks(rows, (chunk) => {
+    parts.push(formatLines(chunk.map((row) => columns.map((column) => formatCell(column, row)))))
   })
-  return BYTE_ORDER_MARK + body + LINE_ENDING
+  return parts.join('')
 }

@@ -9,6 +9,7 @@ import { addQueueItems } from '../../src/database/queueRepository'
 import { importStock } from '../../src/database/stockTransferRepository'
 import { listVariants } from '../../src/database/variantRepository'
 import { listEventDates, parseLocalDate, toLocalDate } from '../../src/domain/dates'
+import { storeArtwork } from './artwork/storeArtwork'
 import { insertGeneratedSales } from './insertGeneratedSales'
 import { SAMPLE_SCENARIOS } from './sampleScenarios'
 
@@ -19,13 +20,16 @@ function fixClock(database, localDate, hour) {
   return { ...database, getNow: () => now }
 }
 
-async function insertStock(database, eventId, { products, deals }) {
+async function insertStock(database, eventId, { products, deals, hasArtwork }) {
+  const photoIdsByTitle = hasArtwork ? await storeArtwork(database) : new Map()
   const rows = products.flatMap(({ name, category, variants }) =>
     variants.map((variant) => ({
       ...variant,
       productName: name,
       variantLabel: variant.label,
       category,
+      productPhotoId: photoIdsByTitle.get(name),
+      photoId: photoIdsByTitle.get(variant.label),
     })),
   )
   await importStock(database, eventId, rows)

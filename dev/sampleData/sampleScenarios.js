@@ -24,6 +24,7 @@ const DEFAULT_EVENTS = [
     startOffset: -1,
     dayCount: 3,
     saleCount: 84,
+    hasArtwork: true,
     expenses: [
       { category: 'booth', amount: 28000, note: 'Table fee and badge' },
       { category: 'lodging', amount: 16500, note: 'Hotel, shared room' },

@@ -1,5 +1,5 @@
 // Cash that enters or leaves the drawer outside a sale.
-import { sumCounts } from '../domain/denominationCounts'
+import { getExchangeAmount } from '../domain/cashExchange'
 import { RuleError } from '../domain/RuleError'
 import { cashMovementSchema } from '../domain/schemas/cash'
 import { expenseSchema } from '../domain/schemas/expense'
@@ -15,11 +15,6 @@ import {
   updateRecord,
 } from './records'
 
-/** Returns the change to the drawer total: negative when cash leaves. */
-function getMovementAmount({ inCounts, outCounts }) {
-  return sumCounts(inCounts) - sumCounts(outCounts)
-}
-
 /** Returns the event's movements, oldest first, each with a signed amount and expenseCategory. */
 export async function selectCashMovements(connection, eventId) {
   const movements = await selectRecords(
@@ -29,7 +24,7 @@ export async function selectCashMovements(connection, eventId) {
      WHERE cashMovements.eventId = ? ORDER BY sequence`,
     [eventId],
   )
-  return movements.map((movement) => ({ ...movement, amount: getMovementAmount(movement) }))
+  return movements.map((movement) => ({ ...movement, amount: getExchangeAmount(movement) }))
 }
 
 async function insertMovement(database, connection, eventId, { id, saleId = null, ...input }) {
@@ -64,7 +59,7 @@ export function recordCashMovement(
     if (movement.kind === 'out' && expenseCategory !== null) {
       const expense = parseOrThrow(expenseSchema, {
         category: expenseCategory,
-        amount: -getMovementAmount(movement),
+        amount: -getExchangeAmount(movement),
         date: movement.localDate,
         note: movement.note,
       })
@@ -84,7 +79,7 @@ export function refundSale(database, saleId, { outCounts = {}, inCounts = {} } =
     const sale = await requireEditableRecord(connection, 'sales', saleId)
     if (sale.voidKind !== null) return
     if (sale.cashAmount > 0) {
-      if (getMovementAmount({ inCounts, outCounts }) !== -sale.cashAmount) {
+      if (getExchangeAmount({ inCounts, outCounts }) !== -sale.cashAmount) {
         throw new RuleError('The bills handed back must add up to the refund')
       }
       const refund = { id: database.createId(), kind: 'refund', saleId, inCounts, outCounts }

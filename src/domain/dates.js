@@ -76,6 +76,11 @@ export function formatTime(localTime) {
   return formatClockTime(Number(hour), `:${minute}`)
 }
 
+/** Fri, Jan 8 · 1:05 pm */
+export function formatDayAndTime({ localDate, localTime }) {
+  return `${formatWeekdayDate(localDate)} · ${formatTime(localTime)}`
+}
+
 /** 1 pm */
 export function formatHour(hour) {
   return formatClockTime(hour, '')

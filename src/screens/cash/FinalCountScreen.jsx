@@ -1,6 +1,18 @@
-// Route target; not built yet.
-import Screen from '../../components/Screen'
+// The last count of the drawer, opened from the closeout.
+import { useEvent } from '../../context/EventContext'
+import { getCashData } from '../../database/cashDataRepository'
+import { useQuery } from '../../hooks/useQuery'
+import RecountForm from './RecountForm'
 
-export default function FinalCountScreen() {
-  return <Screen title="FinalCount" />
+export default function FinalCountScreen({ navigation }) {
+  const { event } = useEvent()
+  const query = useQuery(getCashData, event.id)
+  return (
+    <RecountForm
+      kind="closing"
+      title="Final count"
+      query={query}
+      onClose={() => navigation.goBack()}
+    />
+  )
 }

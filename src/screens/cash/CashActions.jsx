@@ -1,0 +1,58 @@
+// The four things that can be done to the drawer.
+import { useNavigation } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
+import AppText from '../../components/AppText'
+import Card from '../../components/Card'
+import Icon from '../../components/Icon'
+import { RADII, SPACING } from '../../constants/theme'
+import { useStyles } from '../../hooks/useStyles'
+import { MOVEMENT_DETAILS } from './cashLabels'
+
+export default function CashActions({ onRecount }) {
+  const navigation = useNavigation()
+  const styles = useStyles(createStyles)
+  const actions = [
+    { title: 'Recount', icon: 'check-square', isPrimary: true, onPress: onRecount },
+    ...['in', 'out', 'break'].map((kind) => ({
+      ...MOVEMENT_DETAILS[kind],
+      onPress: () => navigation.navigate('CashMovement', { kind }),
+    })),
+  ]
+
+  return (
+    <View style={styles.row}>
+      {actions.map(({ title, icon, isPrimary, onPress }) => {
+        const tone = isPrimary ? 'onAccent' : 'default'
+        return (
+          <Card
+            key={title}
+            aria-label={title}
+            onPress={onPress}
+            style={[styles.action, isPrimary && styles.primary]}
+          >
+            <Icon name={icon} size={18} tone={tone} />
+            <AppText variant="action" tone={tone} align="center" maxFontSizeMultiplier={1.15}>
+              {title}
+            </AppText>
+          </Card>
+        )
+      })}
+    </View>
+  )
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', gap: SPACING.sm },
+    action: {
+      flexGrow: 1,
+      flexShrink: 1,
+      alignItems: 'center',
+      gap: SPACING.xs,
+      paddingHorizontal: SPACING.xs,
+      paddingVertical: SPACING.sm + 2,
+      borderRadius: RADII.control,
+      backgroundColor: colors.page,
+    },
+    primary: { backgroundColor: colors.accent, borderColor: colors.accent },
+  })

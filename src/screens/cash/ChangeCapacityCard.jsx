@@ -1,0 +1,65 @@
+// How many typical sales in a row each bill can still be broken for.
+import { StyleSheet, View } from 'react-native'
+import AppText from '../../components/AppText'
+import BillTag from '../../components/BillTag'
+import Card from '../../components/Card'
+import ProgressBar from '../../components/ProgressBar'
+import { SPACING } from '../../constants/theme'
+import { useEvent } from '../../context/EventContext'
+import { countBreakableSales, MAX_BREAK_COUNT } from '../../domain/changeCapacity'
+import { sortAscending } from '../../domain/integerMath'
+import { formatCount } from '../../domain/text'
+
+const LOW_SALE_COUNT = 2
+
+function describeCapacity(saleCount) {
+  if (saleCount === 0) return { text: 'Cannot break', tone: 'danger' }
+  if (saleCount === MAX_BREAK_COUNT) return { text: `${saleCount}+ sales`, tone: 'positive' }
+  const tone = saleCount <= LOW_SALE_COUNT ? 'warning' : 'positive'
+  return { text: formatCount(saleCount, 'sale'), tone }
+}
+
+export default function ChangeCapacityCard({ drawerCounts, typicalTotal }) {
+  const { event, money } = useEvent()
+  const bills = sortAscending(event.denominations)
+    .reverse()
+    .filter((denomination) => denomination >= typicalTotal)
+  if (bills.length === 0 || typicalTotal === 0) return null
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <AppText role="heading" variant="cardTitle">
+          Bills you can break
+        </AppText>
+        <AppText variant="caption" tone="secondary">
+          Typical sales of {money.formatAmount(typicalTotal)} in a row, paid with each bill
+        </AppText>
+      </View>
+      {bills.map((denomination) => {
+        const saleCount = countBreakableSales({ denomination, typicalTotal, drawerCounts })
+        const { text, tone } = describeCapacity(saleCount)
+        const label = `Paid with ${money.formatDenomination(denomination)}: ${text}`
+        return (
+          <View key={denomination} accessible aria-label={label} style={styles.row}>
+            <BillTag denomination={denomination} money={money} style={styles.bill} />
+            <View aria-hidden style={styles.bar}>
+              <ProgressBar ratio={saleCount / MAX_BREAK_COUNT} label={text} />
+            </View>
+            <AppText variant="action" tone={tone} align="right" style={styles.capacity}>
+              {text}
+            </AppText>
+          </View>
+        )
+      })}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  bill: { minWidth: 48 },
+  bar: { flex: 1 },
+  capacity: { minWidth: 88 },
+})

@@ -1,0 +1,80 @@
+// Confirms a refund, with the bills to hand back.
+import { useState } from 'react'
+import { View } from 'react-native'
+import BillRow from '../../components/BillRow'
+import Button from '../../components/Button'
+import CashExchangeEditor from '../../components/CashExchangeEditor'
+import Notice from '../../components/Notice'
+import Sheet from '../../components/Sheet'
+import ValueRow from '../../components/ValueRow'
+import { useEvent } from '../../context/EventContext'
+import { refundSale } from '../../database/cashMovementRepository'
+import { getExchangeAmount, proposeRefund } from '../../domain/cashExchange'
+import { describeNonCashRefund } from '../../domain/voidText'
+import { useMutation } from '../../hooks/useMutation'
+
+const DIRECTION_LABELS = { outCounts: 'Hand back', inCounts: 'Take back' }
+
+function describeImbalance(owedAmount, money) {
+  if (owedAmount === 0) return null
+  const amountText = money.formatAmount(Math.abs(owedAmount))
+  return owedAmount > 0
+    ? `The buyer is still owed ${amountText}. Hand back more, or a larger bill and take change.`
+    : `That is ${amountText} too much. Hand back less, or take change from the buyer.`
+}
+
+export default function RefundSheet({ sale, drawerCounts, onSaved, onClose }) {
+  const { money } = useEvent()
+  const { run, isPending, errorMessage } = useMutation(refundSale)
+  const [exchange, setExchange] = useState(() => proposeRefund(sale, drawerCounts))
+  const owedAmount = sale.cashAmount + getExchangeAmount(exchange)
+  const [isEditing, setIsEditing] = useState(owedAmount !== 0)
+  const [direction, setDirection] = useState('outCounts')
+
+  async function saveRefund() {
+    if ((await run(sale.id, exchange)).isSaved) onSaved()
+  }
+
+  return (
+    <Sheet
+      title={`Refund ${money.formatMoney(sale.total)}`}
+      onClose={onClose}
+      footer={
+        <>
+          <Notice tone="warning" message={describeImbalance(owedAmount, money)} />
+          <Notice tone="danger" message={errorMessage} />
+          <Button
+            label="Record refund"
+            isDisabled={owedAmount !== 0}
+            isPending={isPending}
+            onPress={saveRefund}
+          />
+        </>
+      }
+    >
+      <Notice icon="credit-card" message={describeNonCashRefund(sale, money)} />
+      {sale.cashAmount > 0 && (
+        <View>
+          <ValueRow label="Cash to refund" value={money.formatAmount(sale.cashAmount)} isStrong />
+          {!isEditing && (
+            <>
+              <BillRow label="Hand back" counts={exchange.outCounts} money={money} />
+              <BillRow label="Take back" counts={exchange.inCounts} money={money} />
+              <Button variant="text" label="Edit bills" onPress={() => setIsEditing(true)} />
+            </>
+          )}
+        </View>
+      )}
+      {isEditing && (
+        <CashExchangeEditor
+          exchange={exchange}
+          onChange={setExchange}
+          direction={direction}
+          onDirectionChange={setDirection}
+          labels={DIRECTION_LABELS}
+          drawerCounts={drawerCounts}
+        />
+      )}
+    </Sheet>
+  )
+}

@@ -22,7 +22,7 @@ export function useDiscardGuard(hasUnsavedChanges, dialogProps) {
   const [pendingExit, setPendingExit] = useState(null)
 
   usePreventRemove(hasUnsavedChanges && !pendingExit, async ({ data }) => {
-    const isConfirmed = await confirm(DISCARD_CONFIRMATION)
+    const isConfirmed = await confirm({ ...DISCARD_CONFIRMATION, ...dialogProps })
     if (isConfirmed) navigation.dispatch(data.action)
   })
 

@@ -13,17 +13,16 @@ import {
   listSkippedDenominations,
 } from '../../domain/countDraft'
 import { countPieces, listPieces, sumCounts } from '../../domain/denominationCounts'
-import { useDiscardGuard } from '../../hooks/useDiscardGuard'
+import { DISCARD_CONFIRMATION, useDiscardGuard } from '../../hooks/useDiscardGuard'
 import { useMutation } from '../../hooks/useMutation'
 import { useRecordId } from '../../hooks/useRecordId'
 import { COUNT_TITLES } from './cashLabels'
 
 const DISCARD_DIALOG = {
+  ...DISCARD_CONFIRMATION,
   title: 'Discard this count?',
   message: 'The cash count you started has not been saved.',
-  confirmLabel: 'Discard',
   cancelLabel: 'Keep counting',
-  isDestructive: true,
 }
 
 /** "1 × 20 came in, 2 × 5 went out" */

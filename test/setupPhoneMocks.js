@@ -1,6 +1,7 @@
 // Replaces the native modules that Jest cannot load.
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { configure } from '@testing-library/react-native'
+import { ScrollView } from 'react-native'
 import { setUpTests } from 'react-native-reanimated'
 
 setUpTests()
@@ -22,5 +23,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 80 }),
   }
 })
+
+// Reanimated subscribes to scroll events by native tag, which the ScrollView mock lacks.
+ScrollView.prototype.getScrollableNode = () => 1
 
 beforeEach(() => AsyncStorage.clear())

@@ -1,11 +1,13 @@
 // The Restock, Packing and Load-out queues.
 import { MAX_QTY } from '../constants/limits'
+import { groupBy } from '../domain/collections'
 import { parseOrThrow } from '../domain/schemas/fields'
 import { queueItemSchema } from '../domain/schemas/queueItem'
 import { getVariantName, isBelowThreshold } from '../domain/stock'
 import { requireEditableEvent, requireEditableRecord } from './eventGuards'
 import {
   deleteRecord,
+  insertRecord,
   insertRecords,
   selectNextSortOrder,
   selectRecords,
@@ -32,6 +34,27 @@ export function listQueueItems(database, eventId) {
   })
 }
 
+/**
+ * Returns the Packing and Load-out lists of every other event, latest event first, as
+ * [{ eventId, eventName, startDate, queue, texts }].
+ */
+export function listEarlierChecklists(database, eventId) {
+  return database.read(async (connection) => {
+    const rows = await selectRecords(
+      connection,
+      `SELECT eventId, name AS eventName, startDate, queue, text
+       FROM queueItems JOIN events ON events.id = eventId
+       WHERE eventId != ? AND queue != 'restock'
+       ORDER BY startDate DESC, eventId, sortOrder, queueItems.rowid`,
+      [eventId],
+    )
+    return [...groupBy(rows, (row) => `${row.eventId} ${row.queue}`).values()].map((group) => {
+      const { eventId: sourceId, eventName, startDate, queue } = group[0]
+      return { eventId: sourceId, eventName, startDate, queue, texts: group.map((row) => row.text) }
+    })
+  })
+}
+
 async function appendQueueItems(database, connection, eventId, inputs) {
   const firstSortOrder = await selectNextSortOrder(connection, 'queueItems', eventId)
   const items = inputs.map((input, index) => ({
@@ -48,6 +71,17 @@ async function appendQueueItems(database, connection, eventId, inputs) {
 export function addQueueItems(database, eventId, inputs) {
   return database.write(async (connection) => {
     await requireEditableEvent(connection, eventId)
+    await appendQueueItems(database, connection, eventId, inputs)
+  })
+}
+
+/** Adds one item per text. A queue that has items is left unchanged, so a repeat adds nothing. */
+export function fillEmptyQueue(database, eventId, queue, texts) {
+  return database.write(async (connection) => {
+    await requireEditableEvent(connection, eventId)
+    const items = await selectQueueItems(connection, eventId)
+    if (items.some((item) => item.queue === queue)) return
+    const inputs = texts.map((text) => ({ queue, text }))
     await appendQueueItems(database, connection, eventId, inputs)
   })
 }
@@ -75,6 +109,26 @@ export function deleteQueueItem(database, itemId) {
   return database.write(async (connection) => {
     await requireEditableRecord(connection, 'queueItems', itemId)
     await deleteRecord(connection, 'queueItems', itemId)
+  })
+}
+
+/** Reverses deleteQueueItem for an item that listQueueItems returned. */
+export function restoreQueueItem(database, { id, eventId, isDone, sortOrder, ...input }) {
+  return database.write(async (connection) => {
+    await requireEditableEvent(connection, eventId)
+    const fields = parseOrThrow(queueItemSchema, input)
+    await insertRecord(connection, 'queueItems', { id, eventId, ...fields, isDone, sortOrder })
+  })
+}
+
+/** Deletes a queue's done items, or with scope 'all' every item. Stock that they added stays. */
+export function clearQueue(database, eventId, queue, scope) {
+  return database.write(async (connection) => {
+    await requireEditableEvent(connection, eventId)
+    await connection.runAsync(
+      `DELETE FROM queueItems WHERE eventId = ? AND queue = ? AND (isDone OR ? = 'all')`,
+      [eventId, queue, scope],
+    )
   })
 }
 

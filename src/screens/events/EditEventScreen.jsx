@@ -1,6 +1,46 @@
-// Route target; not built yet.
+// Edits or deletes the current event. A closed event is shown read-only.
+import Divider from '../../components/Divider'
+import QueryBoundary from '../../components/QueryBoundary'
 import Screen from '../../components/Screen'
+import { useEvent } from '../../context/EventContext'
+import { listUsedDenominations } from '../../database/eventRepository'
+import { useQuery } from '../../hooks/useQuery'
+import ClosedEventDetails from './ClosedEventDetails'
+import DeleteEventButton from './DeleteEventButton'
+import EventForm from './EventForm'
 
-export default function EditEventScreen() {
-  return <Screen title="EditEvent" />
+const TITLE = 'Event details'
+
+export default function EditEventScreen({ navigation }) {
+  const { event, isClosed } = useEvent()
+  const query = useQuery(listUsedDenominations, event.id)
+
+  if (isClosed) {
+    return (
+      <Screen isScrollable title={TITLE}>
+        <ClosedEventDetails />
+        <DeleteEventButton />
+      </Screen>
+    )
+  }
+
+  if (!query.data) {
+    return (
+      <Screen title={TITLE}>
+        <QueryBoundary query={query}>{() => null}</QueryBoundary>
+      </Screen>
+    )
+  }
+
+  return (
+    <EventForm
+      title={TITLE}
+      event={event}
+      usedDenominations={query.data}
+      onSaved={() => navigation.goBack()}
+    >
+      <Divider />
+      <DeleteEventButton />
+    </EventForm>
+  )
 }

@@ -1,36 +1,51 @@
-// Route target; lists event names only.
-import ListRow from '../../components/ListRow'
-import Screen from '../../components/Screen'
+// The home screen: every event, and the way to the guide and the settings.
+import EmptyState from '../../components/EmptyState'
 import IconButton from '../../components/IconButton'
+import QueryBoundary from '../../components/QueryBoundary'
+import Screen from '../../components/Screen'
 import { listEvents } from '../../database/eventRepository'
 import { useQuery } from '../../hooks/useQuery'
+import EventList from './EventList'
+
+const HEADER_LINKS = [
+  { routeName: 'Guide', icon: 'book-open' },
+  { routeName: 'Settings', icon: 'settings' },
+]
 
 export default function EventsScreen({ navigation }) {
-  const { data: events = [] } = useQuery(listEvents)
+  const query = useQuery(listEvents)
+
+  const headerButtons = HEADER_LINKS.map(({ routeName, icon }) => (
+    <IconButton
+      key={routeName}
+      variant="outline"
+      isRound
+      icon={icon}
+      label={routeName}
+      onPress={() => navigation.navigate(routeName)}
+    />
+  ))
+
   return (
-    <Screen
-      isRoot
-      isScrollable
-      title="Events"
-      headerRight={
-        <>
-          <IconButton icon="book-open" label="Guide" onPress={() => navigation.navigate('Guide')} />
-          <IconButton
-            icon="settings"
-            label="Settings"
-            onPress={() => navigation.navigate('Settings')}
-          />
-        </>
-      }
-    >
-      {events.map((event) => (
-        <ListRow
-          key={event.id}
-          title={event.name}
-          onPress={() => navigation.navigate('Event', { eventId: event.id })}
-        />
-      ))}
-      <ListRow title="Year in numbers" onPress={() => navigation.navigate('Year')} />
+    <Screen isRoot title="Events" headerRight={headerButtons}>
+      <QueryBoundary query={query}>
+        {(events) =>
+          events.length > 0 ? (
+            <EventList events={events} />
+          ) : (
+            <EmptyState
+              icons={['package', 'calendar', 'tag']}
+              title="No events yet"
+              message="Create your next show, add your stock and count the float. Then a sale is two taps, even with no signal."
+              actionLabel="Create an event"
+              actionIcon="plus"
+              onAction={() => navigation.navigate('NewEvent')}
+              secondaryLabel="Restore a backup"
+              onSecondary={() => navigation.navigate('Restore')}
+            />
+          )
+        }
+      </QueryBoundary>
     </Screen>
   )
 }

@@ -1,6 +1,26 @@
-// Route target; not built yet.
-import Screen from '../../components/Screen'
+// Creates an event, then opens it in place of the form.
+import { useEventDefaults } from '../../hooks/useEventDefaults'
+import { useToday } from '../../hooks/useToday'
+import EventForm from './EventForm'
 
-export default function NewEventScreen() {
-  return <Screen title="NewEvent" />
+const DEFAULT_SELLING_HOURS_PER_DAY = 8
+
+export default function NewEventScreen({ navigation }) {
+  const defaults = useEventDefaults()
+  const today = useToday()
+  const event = {
+    name: '',
+    startDate: today,
+    endDate: today,
+    sellingHoursPerDay: DEFAULT_SELLING_HOURS_PER_DAY,
+    ...defaults,
+  }
+
+  return (
+    <EventForm
+      title="New event"
+      event={event}
+      onSaved={(eventId) => navigation.replace('Event', { eventId })}
+    />
+  )
 }

@@ -1,2 +1,0 @@
-// The first screen after installing the app.
-export const scenes = [{ name: 'fresh-install', sample: false }]

@@ -1,0 +1,87 @@
+// Chooses the bills and coins of a cash box from a currency's presets, or by a typed amount.
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { SPACING } from '../constants/theme'
+import { denominationSchema, denominationsSchema } from '../domain/schemas/fields'
+import { createMoneyTextSchema } from '../domain/schemas/formFields'
+import AddValueSheet from './AddValueSheet'
+import Button from './Button'
+import DenominationToggle from './DenominationToggle'
+import Field from './Field'
+
+const LABEL = 'Bills and coins'
+
+function sortAscending(denominations) {
+  return [...denominations].sort((left, right) => left - right)
+}
+
+/** currency is an entry of CURRENCIES. lockedDenominations cannot be removed from value. */
+export default function DenominationField({
+  currency,
+  money,
+  value,
+  lockedDenominations,
+  errorMessage,
+  onChange,
+}) {
+  const [isAdding, setIsAdding] = useState(false)
+  const options = sortAscending(
+    new Set([...currency.defaultDenominations, ...currency.optionalDenominations, ...value]),
+  )
+  const hint =
+    lockedDenominations.length > 0
+      ? 'Those with a lock are in a count or a sale, so they stay.'
+      : 'Keep the ones that you take or give as change.'
+
+  function toggleDenomination(denomination) {
+    onChange(
+      value.includes(denomination)
+        ? value.filter((other) => other !== denomination)
+        : sortAscending([...value, denomination]),
+    )
+  }
+
+  return (
+    <Field label={LABEL} hint={hint} errorMessage={errorMessage}>
+      <View role="group" aria-label={LABEL} style={styles.options}>
+        {options.map((denomination) => (
+          <DenominationToggle
+            key={denomination}
+            denomination={denomination}
+            money={money}
+            isSelected={value.includes(denomination)}
+            isLocked={lockedDenominations.includes(denomination)}
+            onPress={() => toggleDenomination(denomination)}
+          />
+        ))}
+        <Button
+          variant="secondary"
+          size="small"
+          label="Other…"
+          aria-label="Other bill or coin"
+          onPress={() => setIsAdding(true)}
+          style={styles.other}
+        />
+      </View>
+      {isAdding && (
+        <AddValueSheet
+          title="Add a bill or coin"
+          label="Value"
+          prefix={money.symbol}
+          inputMode={money.exponent === 0 ? 'numeric' : 'decimal'}
+          values={value}
+          textSchema={createMoneyTextSchema(denominationSchema, money)}
+          listSchema={denominationsSchema}
+          onChange={onChange}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </Field>
+  )
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  other: { minWidth: 83 },
+})

@@ -2,11 +2,11 @@
 import { MAX_QTY } from '../constants/limits'
 import { parseOrThrow } from '../domain/schemas/fields'
 import { productSchema, variantSchema } from '../domain/schemas/stock'
-import { getDefaultChipColor, getNameKey, partitionStockRows } from '../domain/stock'
+import { getDefaultChipColor, getNameKey, getVariantKey, partitionStockRows } from '../domain/stock'
 import { deleteEmptyDeals, selectDeals } from './dealRepository'
 import { requireEditableEvent } from './eventGuards'
 import { selectProductRecords } from './productRepository'
-import { insertRecords, selectNextSortOrder } from './records'
+import { insertRecord, insertRecords, selectNextSortOrder } from './records'
 import { assertVariantLimit, selectVariants } from './variantRepository'
 
 const OPENING_QTY_BY_MODE = {
@@ -69,6 +69,38 @@ export function importStock(database, eventId, rows) {
   })
 }
 
+/** Returns the event's deals, each with memberKeys: a key of name and tiers for each variant. */
+async function selectKeyedDeals(connection, eventId) {
+  const variants = await selectVariants(connection, eventId)
+  const keysById = new Map(
+    variants.map(({ id, productName, label }) => [id, getVariantKey(productName, label)]),
+  )
+  const deals = await selectDeals(connection, eventId)
+  return deals.map((deal) => ({
+    ...deal,
+    memberKeys: deal.variantIds.map((id) => keysById.get(id) + JSON.stringify(deal.tiers)),
+  }))
+}
+
+/**
+ * Returns a Map from the id of each source deal to the id of its copy. A stored deal with the same
+ * tiers and a variant in common is reused, so that its old and new variants mix in one cart.
+ */
+async function copyDeals(database, connection, eventId, sourceEventId) {
+  const storedDeals = await selectKeyedDeals(connection, eventId)
+  const storedIdsByKey = new Map(
+    storedDeals.flatMap(({ id, memberKeys }) => memberKeys.map((key) => [key, id])),
+  )
+  const dealIds = new Map()
+  for (const { id, tiers, memberKeys } of await selectKeyedDeals(connection, sourceEventId)) {
+    const storedId = memberKeys.map((key) => storedIdsByKey.get(key)).find(Boolean)
+    const copyId = storedId ?? database.createId()
+    if (!storedId) await insertRecord(connection, 'deals', { id: copyId, eventId, tiers })
+    dealIds.set(id, copyId)
+  }
+  return dealIds
+}
+
 /**
  * Copies products with their deals and photos. qtyMode is 'opening', 'leftover' or 'zero'.
  * Returns { addedCount, skippedCount }.
@@ -76,19 +108,14 @@ export function importStock(database, eventId, rows) {
 export function copyProducts(database, eventId, { sourceEventId, qtyMode }) {
   return database.write(async (connection) => {
     await requireEditableEvent(connection, eventId)
-    const sourceDeals = await selectDeals(connection, sourceEventId)
-    const dealCopies = new Map(
-      sourceDeals.map(({ id, tiers }) => [id, { id: database.createId(), eventId, tiers }]),
-    )
-    await insertRecords(connection, 'deals', [...dealCopies.values()])
-
     const sourceVariants = await selectVariants(connection, sourceEventId)
+    const dealIds = await copyDeals(database, connection, eventId, sourceEventId)
     const rows = sourceVariants.map((variant) => ({
       ...variant,
       variantLabel: variant.label,
       openingQty: OPENING_QTY_BY_MODE[qtyMode](variant),
       restockedQty: 0,
-      dealId: dealCopies.get(variant.dealId)?.id,
+      dealId: dealIds.get(variant.dealId),
     }))
     const result = await insertStockRows(database, connection, eventId, rows)
     await deleteEmptyDeals(connection, eventId)

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { RADII, SPACING } from '../constants/theme'
 import { useAnnouncement } from '../hooks/useAnnouncement'
+import { usePressGuard } from '../hooks/usePressGuard'
 import { useStyles } from '../hooks/useStyles'
 import AppText from './AppText'
 import Button from './Button'
@@ -11,15 +12,32 @@ import Card from './Card'
 import Overlay from './Overlay'
 import SlideIn from './SlideIn'
 
-/** Calls onResolve with the value of the pressed option, or with null when cancelled. */
-export default function Dialog({ title, message, options, cancelLabel = 'Cancel', onResolve }) {
+/**
+ * Calls onResolve with the value of the pressed option, or with null when cancelled.
+ * isPressGuarded ignores the presses of a double tap that opened the dialog.
+ */
+export default function Dialog({
+  title,
+  message,
+  options,
+  cancelLabel = 'Cancel',
+  isPressGuarded = false,
+  onResolve,
+}) {
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
+  const isGuarded = usePressGuard(isPressGuarded || null)
   useAnnouncement([title, message].filter(Boolean).join(' '))
 
   return (
     <Overlay onClose={() => onResolve(null)}>
-      <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+      <View
+        style={[
+          styles.frame,
+          isGuarded && styles.guarded,
+          { marginTop: insets.top, marginBottom: insets.bottom },
+        ]}
+      >
         <SlideIn offset={16} role="alertdialog" aria-label={title} style={styles.panel}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <View style={styles.texts}>
@@ -79,6 +97,7 @@ const createStyles = (colors) =>
       padding: SPACING.xl,
       pointerEvents: 'box-none',
     },
+    guarded: { pointerEvents: 'box-only' },
     panel: {
       flexShrink: 1,
       width: '100%',

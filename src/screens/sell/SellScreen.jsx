@@ -1,6 +1,79 @@
-// Route target; not built yet.
-import Screen from '../../components/Screen'
+// The Sell tab. It owns the checkout store, so the cart outlives a read error and a rehearsal.
+import { useFocusEffect, useNavigation } from '@react-navigation/native'
+import { useCallback, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import EmptyState from '../../components/EmptyState'
+import QueryBoundary from '../../components/QueryBoundary'
+import { useEvent } from '../../context/EventContext'
+import { useServices } from '../../context/ServicesContext'
+import { getSellData, updateSellDataAfterSale } from '../../database/sellDataRepository'
+import { useQuery } from '../../hooks/useQuery'
+import { useStyles } from '../../hooks/useStyles'
+import { createCheckoutStore } from './createCheckoutStore'
+import LeaveGuard from './LeaveGuard'
+import SellSurface from './SellSurface'
+import { useRehearsal } from './useRehearsal'
 
 export default function SellScreen() {
-  return <Screen />
+  const { isClosed } = useEvent()
+  const { left, right } = useSafeAreaInsets()
+  const styles = useStyles(createStyles)
+  return (
+    // Screen is not used: its keyboard avoidance would lift the tender panel over search results.
+    <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
+      {isClosed ? <ClosedState /> : <ActiveSellTab />}
+    </View>
+  )
 }
+
+function ActiveSellTab() {
+  const { event } = useEvent()
+  const { keepAwake } = useServices()
+  const query = useQuery(getSellData, event.id, updateSellDataAfterSale)
+  const [store] = useState(createCheckoutStore)
+  const rehearsal = useRehearsal()
+
+  useFocusEffect(
+    useCallback(() => {
+      keepAwake.activate()
+      return () => {
+        keepAwake.deactivate()
+        // Another screen can void the sale or recount the drawer, which would outdate its ticket.
+        store.dispatch({ type: 'resultCollapsed' })
+      }
+    }, [keepAwake, store]),
+  )
+
+  return (
+    <>
+      <LeaveGuard store={store} />
+      <QueryBoundary query={rehearsal.isLoaded ? query : { ...query, data: undefined }}>
+        {(sellData) => (
+          <SellSurface sellData={sellData} store={rehearsal.store ?? store} rehearsal={rehearsal} />
+        )}
+      </QueryBoundary>
+    </>
+  )
+}
+
+function ClosedState() {
+  const navigation = useNavigation()
+  return (
+    <EmptyState
+      icons={['tag', 'lock', 'check-circle']}
+      title="This event is closed"
+      message="Its sales are kept and cannot change. To sell again, reopen it from the closeout."
+      actionLabel="Sales history"
+      actionIcon="clock"
+      onAction={() => navigation.navigate('SalesHistory')}
+      secondaryLabel="Go to the closeout"
+      onSecondary={() => navigation.navigate('Closeout')}
+    />
+  )
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.page },
+  })

@@ -1,0 +1,62 @@
+// The Sell tab in each of its states.
+import { clickButton, openEventTab } from '../actions'
+
+const PRINT = /^Moth Garden A5 Print/
+const STICKER = /^Sticker Frog Wizard/
+const LONG_NAME = /^The Extraordinarily.*Framed/
+const LONG_PRESS_MS = 700
+
+function createScene(name, steps, { sample = true, eventName } = {}) {
+  async function run(page) {
+    await openEventTab(page, 'Sell', eventName)
+    for (const step of steps) {
+      await (typeof step === 'function' ? step(page) : clickButton(page, step))
+    }
+  }
+  return { name, sample, run }
+}
+
+function fillField(label, text) {
+  return (page) => page.getByLabel(label, { exact: true }).fill(text)
+}
+
+function holdButton(name) {
+  return (page) => page.getByRole('button', { name, exact: true }).click({ delay: LONG_PRESS_MS })
+}
+
+function switchRehearsal(page) {
+  return page.getByRole('switch', { name: 'Rehearsal' }).click()
+}
+
+function typeTotal(text) {
+  return [/^Cart:/, 'Type a total', fillField('Total', text), 'Use this total']
+}
+
+const CART = [PRINT, STICKER, STICKER, STICKER]
+const SHORTFALL = [PRINT, ...typeTotal('9.90'), 'Pay with 20']
+const PLANNING = { eventName: 'Spring Zine Fest' }
+const EXTREME = { sample: 'extreme' }
+
+export const scenes = [
+  createScene('empty-cart', []),
+  createScene('cart', CART),
+  createScene('result', [PRINT, ...typeTotal('12'), 'Pay with 20']),
+  createScene('result-strip', [PRINT, 'Pay with 20', STICKER, STICKER]),
+  createScene('result-card', [...CART, 'Card/other']),
+  createScene('still-owed', [...CART, 'Pay with 5']),
+  createScene('split', [...CART, 'Pay with 5', 'Card/other']),
+  createScene('confirm', [STICKER, holdButton('Pay with 20')]),
+  createScene('cannot-make-change', SHORTFALL),
+  createScene('manual-change', [...SHORTFALL, 'Record anyway, change given manually']),
+  createScene('edit-bills', [STICKER, 'Pay with 20', 'Edit bills']),
+  createScene('cart-sheet', [...CART, /^Cart:/]),
+  createScene('custom-item', [PRINT, /^Cart:/, 'Custom item', 'Add to cart']),
+  createScene('sold-out', [/^Sticker Tea Dragon/]),
+  createScene('no-results', [fillField('Find an item', 'dinosaur')]),
+  createScene('float-not-counted', [], PLANNING),
+  createScene('rehearsal', [switchRehearsal, PRINT, 'Pay with 20'], PLANNING),
+  createScene('closed', [], { eventName: 'Holiday Makers' }),
+  createScene('extreme-cart', [LONG_NAME], EXTREME),
+  createScene('extreme-result', [LONG_NAME, 'Contactless terminal'], EXTREME),
+  createScene('extreme-cart-sheet', [LONG_NAME, /^Cart:/], EXTREME),
+]

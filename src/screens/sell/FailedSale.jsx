@@ -1,0 +1,87 @@
+// A sale whose write failed. It stays on screen, apart from the cart, until the vendor settles it.
+import { StyleSheet, View } from 'react-native'
+import AppText from '../../components/AppText'
+import Button from '../../components/Button'
+import Icon from '../../components/Icon'
+import { SPACING } from '../../constants/theme'
+import { useDialog } from '../../context/DialogContext'
+import { useEvent } from '../../context/EventContext'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
+import { useCheckoutStore } from './CheckoutContext'
+import SaleStrip from './SaleStrip'
+import SaleTicket from './SaleTicket'
+import { describeLines, describePayment } from './sellText'
+import { useSaveSale } from './useSaveSale'
+
+export default function FailedSale({ unsavedSale, isExpanded = false, style }) {
+  const { money } = useEvent()
+  const { confirm } = useDialog()
+  const { dispatch } = useCheckoutStore()
+  const saveSale = useSaveSale()
+  const { id: saleId, cart, totals, payment, errorMessage } = unsavedSale
+  const paymentText = describePayment({ ...payment, total: totals.total }, money)
+  useAnnouncement(errorMessage)
+
+  function retrySale() {
+    dispatch({ type: 'saleRetried', saleId })
+    saveSale(unsavedSale)
+  }
+
+  async function discardSale() {
+    const isConfirmed = await confirm({
+      title: 'Discard this sale?',
+      message: 'It will not count in your stock, drawer or numbers.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    })
+    if (isConfirmed) dispatch({ type: 'saleDiscarded', saleId })
+  }
+
+  if (!isExpanded) {
+    return (
+      <SaleStrip tone="danger" title={errorMessage} detail={paymentText} style={style}>
+        <Button variant="outline" size="small" label="Try again" onPress={retrySale} />
+      </SaleStrip>
+    )
+  }
+
+  const heading = (
+    <>
+      <Icon name="alert-circle" size={18} />
+      <AppText role="alert" variant="header" style={styles.fill}>
+        {errorMessage}
+      </AppText>
+    </>
+  )
+  return (
+    <SaleTicket
+      tone="danger"
+      heading={heading}
+      amountText={money.formatMoney(totals.total)}
+      suffix="not saved"
+      detail={paymentText}
+      style={style}
+    >
+      <View style={styles.row}>
+        <AppText variant="detail" tone="secondary" numberOfLines={2} style={styles.fill}>
+          {describeLines(cart.lines)}
+        </AppText>
+        <Button variant="text" label="Discard sale" onPress={discardSale} />
+      </View>
+      <View style={styles.row}>
+        <Button
+          variant="outline"
+          label="Back to cart"
+          onPress={() => dispatch({ type: 'saleReopened', saleId })}
+          style={styles.fill}
+        />
+        <Button variant="dark" label="Try again" onPress={retrySale} style={styles.fill} />
+      </View>
+    </SaleTicket>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fill: { flex: 1 },
+})

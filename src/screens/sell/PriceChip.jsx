@@ -1,0 +1,122 @@
+// One variant on the Sell grid. A press adds one to the cart.
+import { Keyboard, StyleSheet, View } from 'react-native'
+import AppText from '../../components/AppText'
+import PressableScale from '../../components/PressableScale'
+import { RADII, SPACING } from '../../constants/theme'
+import { useEvent } from '../../context/EventContext'
+import { useTheme } from '../../context/ThemeContext'
+import { createVariantItem, getLineQty } from '../../domain/cart'
+import { isBelowThreshold } from '../../domain/stock'
+import { useStyles } from '../../hooks/useStyles'
+import { useCheckoutState, useCheckoutStore } from './CheckoutContext'
+import ChipPicture from './ChipPicture'
+import { describeRemaining } from './sellText'
+import { useChangeQty } from './useChangeQty'
+
+// The most characters of price and quantity that share one line of the narrowest chip.
+const MAX_INLINE_LENGTH = 7
+
+function getRemainingTone(variant, tone) {
+  const isAlarming = variant.remainingQty < 0 || isBelowThreshold(variant)
+  return isAlarming && variant.remainingQty !== 0 ? 'red' : tone
+}
+
+/** With a pictureHeight above 0 the text sits below a picture, never on it. */
+export default function PriceChip({ variant, pictureHeight }) {
+  const { colors } = useTheme()
+  const styles = useStyles(createStyles)
+  const { money } = useEvent()
+  const store = useCheckoutStore()
+  const changeQty = useChangeQty()
+  const cartQty = useCheckoutState((state) => getLineQty(state.cart, variant.id))
+
+  const { label, remainingQty, chipColor } = variant
+  const productName = variant.productName === label ? null : variant.productName
+  const priceText = money.formatAmount(variant.price)
+  const remainingText = describeRemaining(remainingQty)
+  const isSoldOut = remainingQty <= 0
+  const tone = isSoldOut ? 'secondary' : chipColor
+  const mainTone = isSoldOut ? 'secondary' : 'default'
+  // Decided by availableQty, which a sale does not change, so the chip keeps its height.
+  const isInline = `${priceText}${variant.availableQty}`.length <= MAX_INLINE_LENGTH
+
+  function addToCart() {
+    Keyboard.dismiss()
+    const qty = getLineQty(store.getState().cart, variant.id) + 1
+    changeQty({ item: createVariantItem(variant), qty, remainingQty })
+  }
+
+  return (
+    <PressableScale
+      aria-label={[productName, label, priceText, '·', remainingText].filter(Boolean).join(' ')}
+      aria-valuetext={cartQty > 0 ? `${cartQty} in the cart` : undefined}
+      onPress={addToCart}
+      style={[
+        styles.chip,
+        { backgroundColor: isSoldOut ? colors.card : colors.hues[chipColor].fill },
+      ]}
+    >
+      {pictureHeight > 0 && <ChipPicture variant={variant} height={pictureHeight} tone={tone} />}
+      <View style={[styles.texts, pictureHeight > 0 && styles.textsBelowPicture]}>
+        {productName ? (
+          <AppText variant="micro" tone={tone} numberOfLines={1}>
+            {productName}
+          </AppText>
+        ) : null}
+        <AppText variant="action" tone={mainTone} numberOfLines={2} style={styles.label}>
+          {label}
+        </AppText>
+        <View style={[styles.figures, isInline && styles.inlineFigures]}>
+          <AppText variant="amount" tone={mainTone} numberOfLines={1} adjustsFontSizeToFit>
+            {priceText}
+          </AppText>
+          <AppText variant="micro" tone={getRemainingTone(variant, tone)} numberOfLines={1}>
+            {isInline ? `· ${remainingText}` : remainingText}
+          </AppText>
+        </View>
+      </View>
+      {isSoldOut && cartQty === 0 && <View style={[styles.outline, styles.soldOutOutline]} />}
+      {cartQty > 0 && (
+        <>
+          <View style={[styles.outline, { borderColor: colors.hues[chipColor].text }]} />
+          <View style={styles.badge}>
+            <AppText variant="action" tone="onInverse" maxFontSizeMultiplier={1.3}>
+              {cartQty}
+            </AppText>
+          </View>
+        </>
+      )}
+    </PressableScale>
+  )
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    chip: { flexGrow: 1, minHeight: 88, margin: SPACING.xs, borderRadius: RADII.card },
+    texts: { flexGrow: 1, paddingLeft: 10, paddingRight: 6, paddingTop: 11, paddingBottom: 10 },
+    textsBelowPicture: { paddingTop: 5, paddingBottom: 6 },
+    label: { fontSize: 15, lineHeight: 19 },
+    figures: { marginTop: 'auto' },
+    inlineFigures: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+    outline: { position: 'absolute', inset: 0, borderRadius: RADII.card, borderWidth: 2 },
+    soldOutOutline: {
+      borderWidth: 1,
+      borderStyle: 'dashed',
+      borderColor: colors.controlBorder,
+      opacity: 0.5,
+    },
+    badge: {
+      position: 'absolute',
+      top: -SPACING.xs,
+      right: -SPACING.xs,
+      alignItems: 'center',
+      justifyContent: 'center',
+      minWidth: 26,
+      minHeight: 26,
+      paddingHorizontal: SPACING.xs,
+      borderRadius: RADII.pill,
+      borderWidth: 2,
+      borderColor: colors.page,
+      backgroundColor: colors.inverse,
+    },
+  })

@@ -1,0 +1,45 @@
+// The ticket that shows one large amount: a result, a shortfall or a sale that failed to save.
+import { StyleSheet, View } from 'react-native'
+import AppText from '../../components/AppText'
+import FitText from '../../components/FitText'
+import Ticket from '../../components/Ticket'
+import { SPACING } from '../../constants/theme'
+
+/** heading is the row above the amount. suffix is a word after the amount. */
+export default function SaleTicket({ tone, heading, amountText, suffix, detail, style, children }) {
+  const head = (
+    <>
+      <View style={styles.heading}>{heading}</View>
+      <View style={styles.figures}>
+        <View style={styles.amount}>
+          <FitText variant="display" fontSize={suffix ? 38 : undefined}>
+            {amountText}
+          </FitText>
+          {suffix ? (
+            <AppText variant="header" style={styles.suffix}>
+              {suffix}
+            </AppText>
+          ) : null}
+        </View>
+        <AppText variant="captionStrong" align="right" style={styles.detail}>
+          {detail}
+        </AppText>
+      </View>
+    </>
+  )
+  return (
+    <Ticket tone={tone} head={head} headStyle={styles.head} bodyStyle={styles.body} style={style}>
+      {children}
+    </Ticket>
+  )
+}
+
+const styles = StyleSheet.create({
+  head: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
+  amount: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
+  suffix: { marginBottom: 6 },
+  detail: { flexGrow: 1, flexShrink: 1, marginBottom: SPACING.sm },
+  body: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
+})

@@ -21,6 +21,7 @@ export default function TextField({
   onFocus,
   onBlur,
   style,
+  inputStyle,
   ...inputProps
 }) {
   const { colors } = useTheme()
@@ -52,7 +53,11 @@ export default function TextField({
           returnKeyType={multiline ? undefined : 'done'}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          style={[multiline && styles.multiline, isDisabled && { color: colors.textSecondary }]}
+          style={[
+            multiline && styles.multiline,
+            isDisabled && { color: colors.textSecondary },
+            inputStyle,
+          ]}
           {...inputProps}
         />
         {suffix ? <AppText tone="secondary">{suffix}</AppText> : null}

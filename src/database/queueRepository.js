@@ -1,6 +1,7 @@
 // The Restock, Packing and Load-out queues.
 import { MAX_QTY } from '../constants/limits'
 import { groupBy } from '../domain/collections'
+import { RuleError } from '../domain/RuleError'
 import { parseOrThrow } from '../domain/schemas/fields'
 import { queueItemSchema } from '../domain/schemas/queueItem'
 import { getVariantName, isBelowThreshold } from '../domain/stock'
@@ -64,6 +65,11 @@ async function appendQueueItems(database, connection, eventId, inputs) {
     isDone: false,
     sortOrder: firstSortOrder + index,
   }))
+  const variantIds = items.map((item) => item.variantId)
+  const variants = await selectVariantsById(connection, variantIds)
+  if (variants.some((variant) => variant.eventId !== eventId)) {
+    throw new RuleError('That item is not in this event’s stock')
+  }
   await insertRecords(connection, 'queueItems', items)
 }
 

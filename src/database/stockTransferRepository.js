@@ -1,6 +1,6 @@
 // Adds many variants at once, from a file or from another event. Existing variants are skipped.
 import { MAX_QTY } from '../constants/limits'
-import { parseOrThrow } from '../domain/schemas/fields'
+import { nameSchema, parseOrThrow } from '../domain/schemas/fields'
 import { productSchema, variantSchema } from '../domain/schemas/stock'
 import { getDefaultChipColor, getNameKey, getVariantKey, partitionStockRows } from '../domain/stock'
 import { deleteEmptyDeals, selectDeals } from './dealRepository'
@@ -15,9 +15,15 @@ const OPENING_QTY_BY_MODE = {
   zero: () => 0,
 }
 
+/** Names are compared in the form in which they are stored. */
+function parseRowNames(row) {
+  const productName = parseOrThrow(nameSchema, row.productName)
+  return { ...row, productName, variantLabel: parseOrThrow(nameSchema, row.variantLabel) }
+}
+
 async function insertStockRows(database, connection, eventId, rows) {
   const storedVariants = await selectVariants(connection, eventId)
-  const { newRows, existingRows } = partitionStockRows(rows, storedVariants)
+  const { newRows, existingRows } = partitionStockRows(rows.map(parseRowNames), storedVariants)
   await assertVariantLimit(connection, eventId, newRows.length)
 
   const storedProducts = await selectProductRecords(connection, eventId)

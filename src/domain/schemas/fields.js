@@ -34,10 +34,14 @@ export function hasUniqueValues(values) {
   return new Set(values).size === values.length
 }
 
+// SQLite bindings cut text at a NUL, and UTF-8 cannot encode a lone surrogate.
+const UNSTORABLE_CHARACTERS = /[\0\p{Cs}]/gu
+
 /** Trimmed text of at most maxLength code points, so that an emoji counts once. */
 function createTextSchema(maxLength) {
   return z
     .string()
+    .overwrite((text) => text.replace(UNSTORABLE_CHARACTERS, ''))
     .trim()
     .refine((text) => [...text].length <= maxLength, `Use ${maxLength} characters or fewer`)
 }

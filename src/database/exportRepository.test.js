@@ -58,6 +58,17 @@ describe('sales', () => {
     expect([sumColumn(rows, 'Revenue'), sumColumn(rows, 'Tip')]).toEqual([30, 20])
   })
 
+  test('the tip of a refunded sale counts, and the tip of a voided sale does not', async () => {
+    const { database, eventId, variant } = await createOpenEvent()
+    const options = { variant, payment: { tenderedCounts: { 2000: 1 }, keepsChange: true } }
+    await voidSale(database, (await createSale(database, options)).id)
+    await refundSale(database, (await createSale(database, options)).id, { outCounts: { 500: 2 } })
+
+    const rows = await exportRows(database, 'sales', [eventId])
+
+    expect(rows.map((row) => row.Tip)).toEqual(['0.00', '10.00'])
+  })
+
   test('voided and refunded sales are marked and left out of the sums', async () => {
     const { database, eventId, variant } = await createOpenEvent()
     await createSale(database, { variant })

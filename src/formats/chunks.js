@@ -1,5 +1,5 @@
 // Splits long work into chunks, and yields to the event loop between them so that the screen updates.
-const DEFAULT_CHUNK_SIZE = 500
+const DEFAULT_CHUNK_SIZE = 250
 
 export function yieldToEventLoop() {
   return new Promise((resolve) => setTimeout(resolve, 0))

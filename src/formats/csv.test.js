@@ -41,7 +41,7 @@ test('a number column rejects text, which would not be escaped', async () => {
 })
 
 test('a long file keeps every row and reports its progress', async () => {
-  const rows = Array.from({ length: 1250 }, (_, index) => index)
+  const rows = Array.from({ length: 625 }, (_, index) => index)
   const columns = [{ header: 'A', type: 'number', getValue: (row) => row }]
   const onProgress = jest.fn()
 

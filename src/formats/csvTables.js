@@ -29,7 +29,7 @@ function countIfVoided(getValue) {
 
 // An amount of the whole sale is on its first line only, so that the column adds up.
 function countOncePerSale(getValue) {
-  return countUnlessVoided(({ sale, line }) => (line === sale.lines[0] ? getValue(sale) : 0))
+  return ({ sale, line }) => (line === sale.lines[0] ? getValue(sale) : 0)
 }
 
 function describePayment({ sale: { tenderType, paymentLabel } }) {
@@ -41,9 +41,10 @@ const getQty = ({ line }) => line.qty
 const getLineTotal = ({ line }) => line.lineTotal
 const getDiscount = ({ line }) => line.qty * line.unitPrice - line.lineTotal
 const getLineCost = ({ line }) => line.qty * line.unitCost
-const getCashAmount = (sale) => sale.cashAmount
-const getNonCashAmount = (sale) => sale.total - sale.cashAmount
-const getTip = (sale) => sale.tip
+const getCashAmount = countOncePerSale((sale) => sale.cashAmount)
+const getNonCashAmount = countOncePerSale((sale) => sale.total - sale.cashAmount)
+// A refund pays back the price only, so its tip still counts.
+const getTip = countOncePerSale((sale) => (sale.voidKind === 'mistake' ? 0 : sale.tip))
 
 /** By kind of export: the columns, and listRows(records), which orders one event's rows. */
 export const CSV_TABLES = {
@@ -67,9 +68,9 @@ export const CSV_TABLES = {
       createAmountColumn('Revenue', countUnlessVoided(getLineTotal)),
       createAmountColumn('Cost of goods', countUnlessVoided(getLineCost)),
       createTextColumn('Payment', describePayment),
-      createAmountColumn('Paid in cash', countOncePerSale(getCashAmount)),
-      createAmountColumn('Paid otherwise', countOncePerSale(getNonCashAmount)),
-      createAmountColumn('Tip', countOncePerSale(getTip)),
+      createAmountColumn('Paid in cash', countUnlessVoided(getCashAmount)),
+      createAmountColumn('Paid otherwise', countUnlessVoided(getNonCashAmount)),
+      createAmountColumn('Tip', getTip),
       createNumberColumn('Voided quantity', countIfVoided(getQty)),
       createAmountColumn('Voided amount', countIfVoided(getLineTotal)),
       CURRENCY_COLUMN,

@@ -72,6 +72,11 @@ export function parseStockText(text, { currencyExponent, currency, columnMapping
   })
 }
 
+/** Returns the message that refuses a file of byteCount bytes, or null. */
+export function getStockSizeRefusal(byteCount) {
+  return byteCount > MAX_STOCK_FILE_BYTES ? MESSAGES.tooLarge : null
+}
+
 /** Parses the bytes (a Uint8Array) of a file. Options and result are those of parseStockText. */
 export function parseStockFile(bytes, options) {
   if (bytes.length > MAX_STOCK_FILE_BYTES) return createRefusal(MESSAGES.tooLarge)

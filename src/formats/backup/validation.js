@@ -13,7 +13,7 @@ import {
 } from './schemas'
 
 /** A photo is about as long as 25 sales. */
-export const PHOTO_CHUNK_SIZE = 20
+export const PHOTO_CHUNK_SIZE = 10
 
 export class InvalidBackupError extends Error {
   /** @param {string} message A sentence for the vendor that names the record and its problem. */

@@ -1,0 +1,24 @@
+// Says why a file cannot be used, and offers to choose another.
+import EmptyState from '../../components/EmptyState'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
+
+export const UNREADABLE_FILE_REFUSAL = {
+  title: 'Could not open this file',
+  message: 'If it is in cloud storage, download it to this phone first.',
+}
+
+/** refusal is { title, message }. Other props pass to EmptyState. */
+export default function FileRefusal({ refusal: { title, message }, onChooseFile, ...stateProps }) {
+  useAnnouncement(`${title}. ${message}`)
+  return (
+    <EmptyState
+      icons={['file', 'alert-triangle', 'file-text']}
+      title={title}
+      message={`${message} Nothing was changed.`}
+      actionLabel="Choose another file"
+      actionIcon="folder"
+      onAction={onChooseFile}
+      {...stateProps}
+    />
+  )
+}

@@ -1,6 +1,21 @@
-// Route target; not built yet.
-import Screen from '../../components/Screen'
+// Adds or edits a product. Route params: productId, and variantId to open one of its variants.
+import ProductEditor from './productForm/ProductEditor'
+import QueryScreen from './QueryScreen'
+import { useStockQuery } from './useStockQuery'
 
-export default function ProductFormScreen() {
-  return <Screen title="ProductForm" />
+export default function ProductFormScreen({ route }) {
+  const { productId, variantId } = route.params ?? {}
+  const title = productId ? 'Edit product' : 'New product'
+  return (
+    <QueryScreen title={title} query={useStockQuery()}>
+      {({ products }) => (
+        <ProductEditor
+          title={title}
+          products={products}
+          productId={productId}
+          initialVariantId={variantId}
+        />
+      )}
+    </QueryScreen>
+  )
 }

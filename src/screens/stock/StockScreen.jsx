@@ -1,6 +1,13 @@
-// Route target; not built yet.
-import Screen from '../../components/Screen'
+// The Stock tab: the event's products and their quantities.
+import QueryScreen from './QueryScreen'
+import EmptyStock from './EmptyStock'
+import StockList from './StockList'
+import { useStockQuery } from './useStockQuery'
 
 export default function StockScreen() {
-  return <Screen />
+  return (
+    <QueryScreen query={useStockQuery()}>
+      {(stock) => (stock.products.length === 0 ? <EmptyStock /> : <StockList stock={stock} />)}
+    </QueryScreen>
+  )
 }

@@ -1,0 +1,103 @@
+// The searchable list of products and variants, with its toolbar and sheets.
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import AppList from '../../components/AppList'
+import Button from '../../components/Button'
+import EmptyState from '../../components/EmptyState'
+import IconButton from '../../components/IconButton'
+import Screen from '../../components/Screen'
+import SearchField from '../../components/SearchField'
+import { SPACING } from '../../constants/theme'
+import { useEvent } from '../../context/EventContext'
+import { useLayout } from '../../hooks/useLayout'
+import ProductRow from './ProductRow'
+import { buildProductRows, getRowType } from './productRows'
+import StockMenu from './StockMenu'
+import StockSummary from './StockSummary'
+import { findProductDeal } from './stockText'
+import VariantActions from './VariantActions'
+import VariantRow from './VariantRow'
+
+const MIN_WIDTH_FOR_ADD_LABEL = 360
+
+export default function StockList({ stock }) {
+  const navigation = useNavigation()
+  const { isClosed } = useEvent()
+  const { width } = useLayout()
+  const [searchText, setSearchText] = useState('')
+  const [selection, setSelection] = useState(null)
+  const rows = buildProductRows(stock, searchText)
+  const selectedVariant = stock.variants.find((variant) => variant.id === selection?.variantId)
+  const AddButton = width >= MIN_WIDTH_FOR_ADD_LABEL ? Button : IconButton
+
+  function selectVariant(variantId) {
+    setSelection({ variantId, sheetName: 'menu' })
+  }
+
+  function renderRow({ item: { type, product, variant, isLast } }) {
+    if (type === 'product')
+      return <ProductRow product={product} deal={findProductDeal(product, stock.deals)} />
+    return <VariantRow variant={variant} isLast={isLast} onSelect={selectVariant} />
+  }
+
+  const toolbar = (
+    <View style={styles.toolbar}>
+      <SearchField
+        placeholder="Find a product"
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.search}
+      />
+      <StockMenu />
+      {!isClosed && (
+        <AddButton
+          variant="primary"
+          icon="plus"
+          label="Add"
+          aria-label="Add a product"
+          onPress={() => navigation.navigate('ProductForm')}
+        />
+      )}
+    </View>
+  )
+
+  return (
+    <Screen toolbar={toolbar}>
+      {rows.length === 0 ? (
+        <EmptyState
+          icons={['image', 'search', 'tag']}
+          title="No products match"
+          message="Try part of a name, a variant or a category."
+          secondaryLabel="Show all products"
+          onSecondary={() => setSearchText('')}
+        />
+      ) : (
+        <AppList
+          data={rows}
+          renderItem={renderRow}
+          getItemType={getRowType}
+          ItemSeparatorComponent={null}
+          ListHeaderComponent={<StockSummary stock={stock} />}
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.list}
+        />
+      )}
+      {selectedVariant && (
+        <VariantActions
+          variant={selectedVariant}
+          sheetName={selection.sheetName}
+          onOpenSheet={(sheetName) => setSelection({ ...selection, sheetName })}
+          onClose={() => setSelection(null)}
+        />
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  search: { flex: 1 },
+  list: { paddingTop: 0 },
+})

@@ -1,0 +1,117 @@
+// The fields and actions of one product.
+import { useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import AppText from '../../../components/AppText'
+import Button from '../../../components/Button'
+import FormScreen from '../../../components/FormScreen'
+import FormTextField from '../../../components/FormTextField'
+import GuideLink from '../../../components/GuideLink'
+import { LINKED_PLATE_IDS } from '../../../constants/guide'
+import { SPACING } from '../../../constants/theme'
+import { useEvent } from '../../../context/EventContext'
+import { saveProduct } from '../../../database/productRepository'
+import { useAnnouncement } from '../../../hooks/useAnnouncement'
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard'
+import { useRecordForm } from '../../../hooks/useRecordForm'
+import CategoryField from './CategoryField'
+import DeleteProductButton from './DeleteProductButton'
+import PhotoButton from './PhotoButton'
+import { createProductFormSchema } from './productValues'
+import SoleVariantFields from './SoleVariantFields'
+import { useVariantList } from './useVariantList'
+import VariantList from './VariantList'
+
+/** draft is { id, defaultValues, product, previousName }; product is absent for a new one. */
+export default function ProductForm({ title, draft, products, initialVariantId, onAddAnother }) {
+  const { id, defaultValues, product, previousName } = draft
+  const { event, money } = useEvent()
+  const scrollRef = useRef(null)
+  const { form, submit, isDirty, isSaving, errorMessage } = useRecordForm({
+    schema: createProductFormSchema(money),
+    defaultValues,
+    save: (database, values) => saveProduct(database, event.id, { id, ...values }),
+  })
+  const { leaveScreen } = useDiscardGuard(isDirty)
+  const variantList = useVariantList({ form, storedVariants: product?.variants, initialVariantId })
+  const [firstVariant] = variantList.variants
+  const hasOneVariant = variantList.variants.length === 1
+  const addedMessage = previousName && `Added ${previousName}`
+  useAnnouncement(addedMessage)
+
+  async function save(onSaved) {
+    await submit(onSaved)
+    variantList.expandInvalidVariants()
+  }
+
+  const categoryField = <CategoryField form={form} products={products} />
+
+  return (
+    <FormScreen
+      title={title}
+      subtitle={
+        addedMessage && (
+          <AppText variant="captionStrong" tone="positive" numberOfLines={1}>
+            {addedMessage}
+          </AppText>
+        )
+      }
+      onSave={() => save(() => leaveScreen())}
+      isSaving={isSaving}
+      errorMessage={errorMessage}
+      scrollRef={scrollRef}
+      footer={
+        !product && (
+          <Button
+            variant="secondary"
+            label="Save and add another"
+            isDisabled={isSaving}
+            onPress={() => save(() => onAddAnother(form.getValues()))}
+          />
+        )
+      }
+    >
+      <View style={styles.nameRow}>
+        <PhotoButton form={form} subject="product" />
+        <FormTextField
+          form={form}
+          name="name"
+          nextName={hasOneVariant ? 'variants.0.price' : 'category'}
+          label="Name"
+          autoCapitalize="words"
+          autoFocus={!product}
+          style={styles.name}
+        />
+      </View>
+      {hasOneVariant ? (
+        <SoleVariantFields key={firstVariant.id} form={form} variant={firstVariant}>
+          {categoryField}
+        </SoleVariantFields>
+      ) : (
+        <>
+          {categoryField}
+          <VariantList
+            form={form}
+            variantList={variantList}
+            onScrollTo={(y) => scrollRef.current?.scrollTo({ y })}
+          />
+        </>
+      )}
+      <Button
+        variant="outline"
+        icon="plus"
+        label="Add a variant"
+        detail={hasOneVariant ? 'size or design' : undefined}
+        aria-label="Add a variant"
+        onPress={variantList.addVariant}
+      />
+      <GuideLink plateId={LINKED_PLATE_IDS.pricing} label="How to set a price" />
+      {product && <DeleteProductButton product={product} onDone={() => leaveScreen()} />}
+    </FormScreen>
+  )
+}
+
+const styles = StyleSheet.create({
+  nameRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  name: { flex: 1 },
+})

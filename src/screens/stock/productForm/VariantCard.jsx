@@ -1,0 +1,72 @@
+// One variant among several: a summary row that expands into its fields.
+import { useWatch } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+
+import Button from '../../../components/Button'
+import Card from '../../../components/Card'
+import Icon from '../../../components/Icon'
+import ListRow from '../../../components/ListRow'
+import { SPACING } from '../../../constants/theme'
+import { useStyles } from '../../../hooks/useStyles'
+import { joinDetails } from '../stockText'
+import Thumbnail from '../Thumbnail'
+import VariantFields from './VariantFields'
+import VariantOptions from './VariantOptions'
+
+export default function VariantCard({ form, variant, onToggle, onDuplicate, onRemove }) {
+  const styles = useStyles(createStyles)
+  const { index, isExpanded } = variant
+  const values = useWatch({ control: form.control, name: `variants.${index}` }) ?? variant
+  const { label, price, openingQty, isHidden, chipColor, photoId, newPhoto } = values
+  const name = label.trim() || `Variant ${index + 1}`
+
+  return (
+    <Card style={[styles.card, isExpanded && styles.expandedCard]}>
+      <ListRow
+        aria-expanded={isExpanded}
+        leading={
+          <Thumbnail name={label} hue={chipColor} photoId={photoId} newPhoto={newPhoto} size={40} />
+        }
+        title={name}
+        subtitle={joinDetails([price, openingQty && `opening ${openingQty}`, isHidden && 'hidden'])}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} tone="secondary" />}
+        onPress={onToggle}
+      />
+      {isExpanded && (
+        <View style={styles.fields}>
+          <VariantFields form={form} index={index} hasLabel />
+          <VariantOptions form={form} variant={variant} hasPhoto />
+          <View style={styles.actions}>
+            <Button
+              variant="secondary"
+              size="small"
+              icon="copy"
+              label="Duplicate"
+              aria-label={`Duplicate ${name}`}
+              onPress={onDuplicate}
+              style={styles.action}
+            />
+            <Button
+              variant="secondary"
+              size="small"
+              icon="trash-2"
+              label="Remove"
+              aria-label={`Remove ${name}`}
+              onPress={onRemove}
+              style={styles.action}
+            />
+          </View>
+        </View>
+      )}
+    </Card>
+  )
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    card: { paddingVertical: SPACING.xs },
+    expandedCard: { backgroundColor: colors.page },
+    fields: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+    action: { flexGrow: 1 },
+  })

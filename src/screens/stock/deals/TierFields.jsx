@@ -1,5 +1,5 @@
 // The quantity and price of each tier of a deal.
-import { useFieldArray, useFormState, useWatch } from 'react-hook-form'
+import { useFieldArray, useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 
 import Button from '../../../components/Button'
@@ -10,6 +10,7 @@ import Notice from '../../../components/Notice'
 import { MAX_DEAL_TIERS } from '../../../constants/limits'
 import { SPACING } from '../../../constants/theme'
 import { useEvent } from '../../../context/EventContext'
+import { dealSchema } from '../../../domain/schemas/stock'
 import FieldRow from '../FieldRow'
 import { BLANK_TIER_VALUES, createTierFormSchema } from './dealValues'
 import TierSaving from './TierSaving'
@@ -19,12 +20,14 @@ export default function TierFields({ form, variants }) {
   const { control } = form
   const { money } = useEvent()
   const { fields, append, remove } = useFieldArray({ control, name: 'tiers' })
-  const { errors } = useFormState({ control, name: 'tiers' })
   const tierSchema = createTierFormSchema(money)
   const parsedTiers = useWatch({ control, name: 'tiers' }).map(
     (values) => tierSchema.safeParse(values).data,
   )
   const validTiers = parsedTiers.filter(Boolean)
+  // The form revalidates only the edited field, which would leave an error about the list stale.
+  const listError =
+    validTiers.length > 1 ? dealSchema.shape.tiers.safeParse(validTiers).error : null
 
   return (
     <>
@@ -63,7 +66,7 @@ export default function TierFields({ form, variants }) {
           )}
         </View>
       ))}
-      <Notice tone="danger" message={(errors.tiers?.root ?? errors.tiers)?.message} />
+      <Notice tone="danger" message={listError?.issues[0].message} />
       {fields.length < MAX_DEAL_TIERS && (
         <Button
           variant="outline"

@@ -8,9 +8,10 @@ import {
 } from './stockImport/columnMapping'
 import { decodeText, isPlainText } from './stockImport/decoding'
 import { readStockRows } from './stockImport/stockRows'
-import { describeColumns, readTable } from './stockImport/table'
+import { describeColumns, exceedsRowLimit, readTable } from './stockImport/table'
 
 const MAX_MEGABYTES = MAX_STOCK_FILE_BYTES / (1024 * 1024)
+const PROBE_BYTE_COUNTS = [256 * 1024, 1024 * 1024]
 const MESSAGES = {
   tooLarge: `This is larger than ${MAX_MEGABYTES} MB. Split it into smaller files.`,
   tooManyRows: `This has more than ${formatInteger(MAX_STOCK_FILE_ROWS)} rows. Split it into smaller files.`,
@@ -77,9 +78,20 @@ export function getStockSizeRefusal(byteCount) {
   return byteCount > MAX_STOCK_FILE_BYTES ? MESSAGES.tooLarge : null
 }
 
+// Decoding costs far more than counting, so a long file is refused from its start when possible.
+function startExceedsRowLimit(bytes) {
+  return PROBE_BYTE_COUNTS.filter((byteCount) => 2 * byteCount <= bytes.length).some(
+    (byteCount) => {
+      const text = decodeText(bytes.subarray(0, byteCount))?.text ?? ''
+      return isPlainText(text) && exceedsRowLimit(text)
+    },
+  )
+}
+
 /** Parses the bytes (a Uint8Array) of a file. Options and result are those of parseStockText. */
 export function parseStockFile(bytes, options) {
   if (bytes.length > MAX_STOCK_FILE_BYTES) return createRefusal(MESSAGES.tooLarge)
+  if (startExceedsRowLimit(bytes)) return createRefusal(MESSAGES.tooManyRows)
 
   const decoded = decodeText(bytes)
   if (!decoded || !isPlainText(decoded.text)) return createRefusal(MESSAGES.notText)

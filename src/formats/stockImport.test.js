@@ -25,6 +25,12 @@ test.each(Object.entries(expectedResults))('%s gives its expected rows', (fileNa
   expect(errors.map((error) => error.rowNumber)).toEqual(expected.errorRowNumbers)
 })
 
+test('names repeat when they differ in case or width, and not when they differ in accents', () => {
+  const text = 'Item,Price\nRose,3\nROSE,3\nＲｏｓｅ,3\nRosé,3'
+
+  expect(getProductNames(Buffer.from(text))).toEqual(['Rose', 'Rosé'])
+})
+
 describe('encodings', () => {
   const text = 'Item,Price\r\nFüchse 猫,3\r\n'
 
@@ -106,6 +112,20 @@ describe('refusals', () => {
     expect(parseStockText(buildSheet(MAX_STOCK_FILE_ROWS), OPTIONS).rows).toHaveLength(
       MAX_STOCK_FILE_ROWS,
     )
+  })
+
+  test('a file far over the row limit is refused from its start', () => {
+    const bytes = Buffer.from(buildSheet(100_000))
+
+    expect(parseStockFile(bytes, OPTIONS).errors).toEqual(buildFileError('5,000 rows'))
+  })
+
+  test('line breaks inside cells do not count towards the row limit', () => {
+    const description = `"${'A line\n'.repeat(200)}"`
+    const lines = Array.from({ length: 500 }, (_, index) => `Print ${index}\t3\t${description}`)
+    const bytes = Buffer.from(['Item\tPrice\tNotes', ...lines].join('\n'))
+
+    expect(parseStockFile(bytes, OPTIONS).rows).toHaveLength(500)
   })
 
   test('one row over the limit refuses the whole file', () => {

@@ -8,10 +8,8 @@ const WINDOWS_ENCODING = /^(windows-(125[0-6]|874)|ISO-8859-[1789]|Shift_JIS|GB1
 
 // Bytes below "@" are never the second byte of a character, so the sample is cut only at them.
 const FILE_START = /^[^]{0,60}[\0-?]/
-const NON_ASCII_WORD_END = /[\x80-\xff][@-\xff]*/g
-const ASCII_WORD_START = /[@-~]*$/
-const MAX_WORD_START_LENGTH = 16
-const MAX_SAMPLE_WORDS = 40
+const NON_ASCII_RUN = /[\x80-\xff][@-\xff]*/g
+const MAX_SAMPLE_RUNS = 40
 const SAMPLE_REPEAT_COUNT = 12
 const MAX_SAMPLE_BYTES = 4096
 
@@ -20,16 +18,12 @@ const DOCUMENT_START = /^\s*(%PDF|<\?xml|<!doctype|<html|<table|\{\\rtf|[{[]\s*[
 const INSPECTED_LENGTH = 1024
 
 // chardet scores by frequency, so plain English rows outweigh a few accents, even in valid UTF-8.
-// It gets the start of the file and the non-ASCII words, repeated, which also bounds its time.
+// It gets the start of the file and the non-ASCII runs, repeated, which also bounds its time.
 function createSample(bytes) {
   const byteText = isomorphicDecode(bytes)
-  const words = []
-  for (const { 0: wordEnd, index } of byteText.matchAll(NON_ASCII_WORD_END)) {
-    const precedingText = byteText.slice(Math.max(0, index - MAX_WORD_START_LENGTH), index)
-    words.push(` ${ASCII_WORD_START.exec(precedingText)[0]}${wordEnd.slice(0, MAX_SAMPLE_BYTES)}`)
-    if (words.length === MAX_SAMPLE_WORDS) break
-  }
-  const sample = (FILE_START.exec(byteText)?.[0] ?? '') + words.join('').repeat(SAMPLE_REPEAT_COUNT)
+  const runs = (byteText.match(NON_ASCII_RUN) ?? []).slice(0, MAX_SAMPLE_RUNS)
+  const fileStart = FILE_START.exec(byteText)?.[0] ?? ''
+  const sample = fileStart + ` ${runs.join(' ')}`.repeat(SAMPLE_REPEAT_COUNT)
   return isomorphicEncode(sample.slice(0, MAX_SAMPLE_BYTES))
 }
 

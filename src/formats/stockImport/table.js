@@ -67,20 +67,31 @@ function findDelimiterAndHeader(text) {
   return { delimiter, headerIndex: findUnnamedHeaderIndex(records) }
 }
 
+function parseQuotedRecords(rawText) {
+  const text = rawText.replace(/\r\n?/g, '\n')
+  const { delimiter, headerIndex } = findDelimiterAndHeader(text)
+  const options = { delimiter, maxRecords: headerIndex + 1 + MAX_STOCK_FILE_ROWS + 1 }
+  return { text, headerIndex, options, quotedRecords: parseRecords(text, options) }
+}
+
+/** Returns whether the text, which may be cut off anywhere, exceeds MAX_STOCK_FILE_ROWS. */
+export function exceedsRowLimit(textStart) {
+  const { quotedRecords, options } = parseQuotedRecords(textStart)
+  return quotedRecords.length === options.maxRecords
+}
+
 /**
  * Returns { headers, records: [{ rowNumber, cells, hasQuoteError }] }. Without a header row, the
  * headers are empty strings. Reading stops soon after MAX_STOCK_FILE_ROWS is exceeded.
  */
 export function readTable(rawText) {
-  const text = rawText.replace(/\r\n?/g, '\n')
-  const { delimiter, headerIndex } = findDelimiterAndHeader(text)
-  const options = { delimiter, maxRecords: headerIndex + 1 + MAX_STOCK_FILE_ROWS + 1 }
-
-  let allRecords = parseRecords(text, options)
+  const { text, headerIndex, options, quotedRecords } = parseQuotedRecords(rawText)
   // Some spreadsheets copy a cell such as "Moth" print to the clipboard without escaping it.
-  if (delimiter === '\t' && allRecords.some((record) => record.hasQuoteError)) {
-    allRecords = parseRecords(text, { ...options, quoteChar: '\0' })
-  }
+  const hasBareQuotes =
+    options.delimiter === '\t' && quotedRecords.some((record) => record.hasQuoteError)
+  const allRecords = hasBareQuotes
+    ? parseRecords(text, { ...options, quoteChar: '\0' })
+    : quotedRecords
 
   const records = allRecords.slice(headerIndex + 1)
   const headerCells =

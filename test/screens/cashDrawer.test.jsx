@@ -20,6 +20,12 @@ test('each bill shows how many typical sales it can be broken for', async () => 
   expect(screen.getByLabelText('Paid with 10: 9+ sales')).toBeOnTheScreen()
 })
 
+test('the denomination that limits the change is named', async () => {
+  await renderCashTab({ variant: { price: 1200 }, floatCounts: { 1000: 30, 500: 20, 100: 3 } })
+
+  expect(screen.getByText(/^More 1s would help most/)).toBeOnTheScreen()
+})
+
 test('a negative count is shown with an offer to recount', async () => {
   const payment = { tenderedCounts: { 2000: 1 }, changeCounts: { 1000: 1 } }
   await renderCashTab({

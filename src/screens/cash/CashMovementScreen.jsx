@@ -68,6 +68,9 @@ export default function CashMovementScreen({ route }) {
         {(drawerCounts) => (
           <>
             <MovementTotalCard kind={kind} exchange={exchange} drawerCounts={drawerCounts} />
+            {kind === 'out' && (
+              <ExpenseChoice category={expenseCategory} onChange={setExpenseCategory} />
+            )}
             <CashExchangeEditor
               exchange={exchange}
               onChange={setExchange}
@@ -76,9 +79,6 @@ export default function CashMovementScreen({ route }) {
               labels={labels}
               drawerCounts={drawerCounts}
             />
-            {kind === 'out' && (
-              <ExpenseChoice category={expenseCategory} onChange={setExpenseCategory} />
-            )}
             <FormTextField
               form={form}
               name="note"

@@ -6,11 +6,13 @@ import Card from '../../components/Card'
 import ProgressBar from '../../components/ProgressBar'
 import { SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
-import { countBreakableSales, MAX_BREAK_COUNT } from '../../domain/changeCapacity'
-import { sortAscending } from '../../domain/integerMath'
+import {
+  findScarceDenomination,
+  listBillCapacities,
+  LOW_SALE_COUNT,
+} from '../../domain/billCapacities'
+import { MAX_BREAK_COUNT } from '../../domain/changeCapacity'
 import { formatCount } from '../../domain/text'
-
-const LOW_SALE_COUNT = 2
 
 function describeCapacity(saleCount) {
   if (saleCount === 0) return { text: 'Cannot break', tone: 'danger' }
@@ -21,9 +23,9 @@ function describeCapacity(saleCount) {
 
 export default function ChangeCapacityCard({ drawerCounts, typicalTotal }) {
   const { event, money } = useEvent()
-  const bills = sortAscending(event.denominations)
-    .reverse()
-    .filter((denomination) => denomination >= typicalTotal)
+  const cashState = { denominations: event.denominations, typicalTotal, drawerCounts }
+  const bills = listBillCapacities(cashState)
+  const scarceDenomination = findScarceDenomination(cashState)
   if (bills.length === 0 || typicalTotal === 0) return null
 
   return (
@@ -36,8 +38,7 @@ export default function ChangeCapacityCard({ drawerCounts, typicalTotal }) {
           Typical sales of {money.formatAmount(typicalTotal)} in a row, paid with each bill
         </AppText>
       </View>
-      {bills.map((denomination) => {
-        const saleCount = countBreakableSales({ denomination, typicalTotal, drawerCounts })
+      {bills.map(({ denomination, saleCount }) => {
         const { text, tone } = describeCapacity(saleCount)
         const label = `Paid with ${money.formatDenomination(denomination)}: ${text}`
         return (
@@ -52,6 +53,12 @@ export default function ChangeCapacityCard({ drawerCounts, typicalTotal }) {
           </View>
         )
       })}
+      {scarceDenomination !== null && (
+        <AppText variant="label" tone="warning">
+          More {money.formatDenomination(scarceDenomination)}s would help most. Ask buyers for them,
+          or break a bill.
+        </AppText>
+      )}
     </Card>
   )
 }

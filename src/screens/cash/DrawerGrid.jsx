@@ -32,6 +32,9 @@ export default function DrawerGrid({ drawerCounts }) {
               <BillTag denomination={denomination} money={money} />
               <View style={styles.figures}>
                 <AppText variant="title" tone={getCountTone(count)} isTabular>
+                  <AppText variant="action" tone="secondary" style={styles.multiplier}>
+                    {'× '}
+                  </AppText>
                   {countText}
                 </AppText>
                 <AppText variant="caption" tone={count < 0 ? 'danger' : 'secondary'} isTabular>
@@ -59,4 +62,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   figures: { flexGrow: 1, alignItems: 'flex-end' },
+  // A nested line height would override the line height of the whole line on Android.
+  multiplier: { lineHeight: undefined },
 })

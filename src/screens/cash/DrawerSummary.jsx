@@ -7,7 +7,7 @@ import DifferenceBadge from '../../components/DifferenceBadge'
 import Notice from '../../components/Notice'
 import { SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
-import { formatTime, formatWeekday } from '../../domain/dates'
+import { formatTime, formatWeekdayDate } from '../../domain/dates'
 import { listPieces, sumCounts } from '../../domain/denominationCounts'
 import { useToday } from '../../hooks/useToday'
 import CashActions from './CashActions'
@@ -24,7 +24,7 @@ export default function DrawerSummary({ cashData, onRecount }) {
   const countTime =
     latestCount.localDate === today
       ? formatTime(latestCount.localTime)
-      : formatWeekday(latestCount.localDate)
+      : formatWeekdayDate(latestCount.localDate)
   const hasNegativeCount = listPieces(drawerCounts).some(({ count }) => count < 0)
   const hasStock = prices.length > 0
 

@@ -13,7 +13,7 @@ import CountFrame from './CountFrame'
 import TotalCard from './TotalCard'
 import { useRecount } from './useRecount'
 
-/** kind is 'recount' or 'closing'. onClose runs after a save or a cancellation. */
+/** kind is 'recount' or 'closing'. title adds a header. onClose runs after a save or Cancel. */
 export default function RecountForm({ kind, title, query, onClose }) {
   const { event, money } = useEvent()
   const drawerCounts = query.data?.drawerCounts ?? {}
@@ -59,10 +59,7 @@ export default function RecountForm({ kind, title, query, onClose }) {
             actionLabel="Update my count"
             onAction={recount.applyChanges}
           />
-          <SectionHeader
-            title={title ? 'In the drawer' : 'Recount'}
-            hint="Tap a number to type it"
-          />
+          <SectionHeader title={COUNT_TITLES[kind]} hint="Tap a number to type it" />
           <DenominationGrid
             counts={draft.counts}
             onChange={recount.setCounts}

@@ -1,6 +1,7 @@
 // Confirms a refund, with the bills to hand back.
 import { useState } from 'react'
 import { View } from 'react-native'
+import Badge from '../../components/Badge'
 import BillRow from '../../components/BillRow'
 import Button from '../../components/Button'
 import CashExchangeEditor from '../../components/CashExchangeEditor'
@@ -15,12 +16,10 @@ import { useMutation } from '../../hooks/useMutation'
 
 const DIRECTION_LABELS = { outCounts: 'Hand back', inCounts: 'Take back' }
 
-function describeImbalance(owedAmount, money) {
-  if (owedAmount === 0) return null
+function describeBalance(owedAmount, money) {
+  if (owedAmount === 0) return { label: 'Adds up', hue: 'green' }
   const amountText = money.formatAmount(Math.abs(owedAmount))
-  return owedAmount > 0
-    ? `The buyer is still owed ${amountText}. Hand back more, or a larger bill and take change.`
-    : `That is ${amountText} too much. Hand back less, or take change from the buyer.`
+  return { label: `${amountText} ${owedAmount > 0 ? 'still owed' : 'too much'}`, hue: 'amber' }
 }
 
 export default function RefundSheet({ sale, drawerCounts, onSaved, onClose }) {
@@ -38,10 +37,15 @@ export default function RefundSheet({ sale, drawerCounts, onSaved, onClose }) {
   return (
     <Sheet
       title={`Refund ${money.formatMoney(sale.total)}`}
+      subtitle="Its items go back into stock"
       onClose={onClose}
       footer={
         <>
-          <Notice tone="warning" message={describeImbalance(owedAmount, money)} />
+          {isEditing && (
+            <ValueRow label="These bills">
+              <Badge {...describeBalance(owedAmount, money)} />
+            </ValueRow>
+          )}
           <Notice tone="danger" message={errorMessage} />
           <Button
             label="Record refund"

@@ -8,6 +8,7 @@ import { SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
 import { describeSaleLine, describeSalePayment } from '../../domain/salesHistory'
 
+const MAX_VISIBLE_LINES = 3
 const VOID_LABELS = { mistake: 'Voided', refund: 'Refunded' }
 const VOID_TILE = { icon: 'slash', hue: 'slate' }
 const TILES_BY_TENDER_TYPE = {
@@ -16,26 +17,36 @@ const TILES_BY_TENDER_TYPE = {
   split: { icon: 'columns', hue: 'violet' },
 }
 
+function truncateLines(lineTexts) {
+  if (lineTexts.length <= MAX_VISIBLE_LINES) return lineTexts
+  const visibleTexts = lineTexts.slice(0, MAX_VISIBLE_LINES - 1)
+  return [...visibleTexts, `and ${lineTexts.length - visibleTexts.length} more`]
+}
+
 export default function SaleRow({ sale, onPress }) {
   const { money } = useEvent()
   const voidLabel = VOID_LABELS[sale.voidKind]
-  const linesText = sale.lines.map(describeSaleLine).join(', ')
+  const lineTexts = sale.lines.map(describeSaleLine)
   const paymentText = describeSalePayment(sale, money)
   const totalText = money.formatMoney(sale.total)
   const tone = voidLabel ? 'secondary' : 'default'
 
   return (
     <Card
-      aria-label={[voidLabel, linesText, totalText, paymentText].filter(Boolean).join(', ')}
+      aria-label={[voidLabel, ...lineTexts, totalText, paymentText].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
     >
       <HueTile {...(voidLabel ? VOID_TILE : TILES_BY_TENDER_TYPE[sale.tenderType])} size={36} />
       <View style={styles.texts}>
         <View style={styles.line}>
-          <AppText variant="bodyStrong" tone={tone} numberOfLines={2} style={styles.text}>
-            {linesText}
-          </AppText>
+          <View style={styles.text}>
+            {truncateLines(lineTexts).map((text, index) => (
+              <AppText key={index} variant="bodyStrong" tone={tone} numberOfLines={2}>
+                {text}
+              </AppText>
+            ))}
+          </View>
           <AppText variant="amount" tone={tone} isTabular style={voidLabel && styles.voided}>
             {totalText}
           </AppText>

@@ -33,6 +33,7 @@ async function fillTimeline(page) {
   await enterCount(page, '20', '1')
   await clickButton(page, 'Get 4 × 5')
   await clickButton(page, 'Save')
+  await page.getByRole('button', { name: /^Break a bill, / }).waitFor()
   await enterShortRecount(page)
   await clickButton(page, 'Save recount')
   await page.getByText('Timeline').evaluate((heading) => heading.scrollIntoView())

@@ -13,6 +13,8 @@ import CountFrame from './CountFrame'
 import TotalCard from './TotalCard'
 import { useRecount } from './useRecount'
 
+const SECTION_TITLES = { recount: 'Recount', closing: 'Count your cash' }
+
 /** kind is 'recount' or 'closing'. title adds a header. onClose runs after a save or Cancel. */
 export default function RecountForm({ kind, title, query, onClose }) {
   const { event, money } = useEvent()
@@ -59,7 +61,7 @@ export default function RecountForm({ kind, title, query, onClose }) {
             actionLabel="Update my count"
             onAction={recount.applyChanges}
           />
-          <SectionHeader title={COUNT_TITLES[kind]} hint="Tap a number to type it" />
+          <SectionHeader title={SECTION_TITLES[kind]} hint="Tap a number to type it" />
           <DenominationGrid
             counts={draft.counts}
             onChange={recount.setCounts}

@@ -4,6 +4,7 @@ import { MAX_BACKUP_FILE_BYTES } from '../../src/constants/limits'
 import { deleteEvent, listEvents } from '../../src/database/eventRepository'
 import { undoSale } from '../../src/database/saleRepository'
 import { loadSettings } from '../../src/database/settingsStorage'
+import { DEFAULT_SETTINGS } from '../../src/domain/schemas/settings'
 import { buildPickedFile, createBackupText, createFullEvent, dumpTables } from '../backupData'
 import {
   countAllRows,
@@ -134,10 +135,11 @@ describe('an event that is already on the phone', () => {
     expect(screen.getByText('This phone has newer sales')).toBeOnTheScreen()
   })
 
-  test('can be kept while the new events are added', async () => {
+  test('can be kept, with the settings, while the new events are added', async () => {
     const { database, eventId, variant } = await createOpenEvent()
     const otherEvent = await createFullEvent(database, { name: 'Spring Zine Fest' })
-    const text = await createBackupText(database)
+    const settings = { ...DEFAULT_SETTINGS, themeMode: 'dark' }
+    const text = await createBackupText(database, { settings })
     await deleteEvent(database, otherEvent.eventId)
     await createSale(database, { variant })
     await previewBackup(text, database)
@@ -148,6 +150,7 @@ describe('an event that is already on the phone', () => {
     const events = await listEvents(database)
     expect(events).toHaveLength(2)
     expect(events.find(({ id }) => id === eventId).saleCount).toBe(1)
+    expect(await loadSettings()).toEqual(DEFAULT_SETTINGS)
   })
 })
 

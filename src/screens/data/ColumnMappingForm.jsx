@@ -20,8 +20,8 @@ export default function ColumnMappingForm({ columns, initialMapping, question, o
   const [columnMapping, setColumnMapping] = useState(initialMapping)
   const [editedField, setEditedField] = useState(null)
 
-  function selectColumn(columnIndex) {
-    setColumnMapping(assignColumn(columnMapping, editedField.field, columnIndex))
+  function selectColumn(field, columnIndex) {
+    setColumnMapping(assignColumn(columnMapping, field, columnIndex))
     setEditedField(null)
   }
 

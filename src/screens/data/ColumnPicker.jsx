@@ -13,7 +13,7 @@ import {
 
 const NO_COLUMN = { index: null, header: NO_COLUMN_LABEL, sampleValues: [] }
 
-/** stockField is an entry of STOCK_FIELDS. value and onChange use a column index, or null. */
+/** stockField is an entry of STOCK_FIELDS. value is a column index or null: onChange(field, value). */
 export default function ColumnPicker({ stockField, columns, value, onChange, onClose }) {
   function renderColumn({ item: column }) {
     const isSelected = column.index === value
@@ -28,7 +28,7 @@ export default function ColumnPicker({ stockField, columns, value, onChange, onC
         subtitle={describeSampleValues(column)}
         trailing={isSelected && <Icon name="check" tone="positive" />}
         hasChevron={false}
-        onPress={() => onChange(column.index)}
+        onPress={() => onChange(stockField.field, column.index)}
       />
     )
   }

@@ -50,7 +50,7 @@ export function buildReplaceDialog(entries) {
   const newCount = entries.length - storedEntries.length
   if (newCount > 0) {
     options[0].description = 'Restore everything in the backup'
-    const description = `Add ${formatCount(newCount, 'event')} and replace none`
+    const description = `Add ${formatCount(newCount, 'event')} and change nothing else`
     options.push({ value: 'new', label: 'Add only what is new', description })
   }
   const warning = 'Replacing deletes whatever was recorded or changed since the backup.'

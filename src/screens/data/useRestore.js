@@ -17,13 +17,14 @@ export function useRestore() {
   const [progressRatio, setProgressRatio] = useState(0)
 
   // Settings are outside the transaction, so they are written first and put back if it fails.
-  async function writeBackup(database, eventIds) {
+  async function writeBackup(database, eventIds, scope) {
     const { backup } = step
+    const restoredSettings = scope === 'all' ? backup.settings : null
     const events = backup.events.filter(({ event }) => eventIds.includes(event.id))
     setProgressRatio(0)
-    if (backup.settings) await updateSettings(backup.settings)
+    if (restoredSettings) await updateSettings(restoredSettings)
     await restoreBackup(database, { ...backup, events }, setProgressRatio).catch(async (error) => {
-      if (backup.settings) await updateSettings(settings)
+      if (restoredSettings) await updateSettings(settings)
       throw error
     })
   }
@@ -50,8 +51,9 @@ export function useRestore() {
     const scope = dialog ? await choose(dialog) : 'all'
     if (scope === null) return
     const selectedEntries = entries.filter((entry) => scope === 'all' || !entry.storedEvent)
-    const { isSaved } = await mutation.run(selectedEntries.map((entry) => entry.id))
-    if (isSaved) setStep({ name: 'done', eventCount: selectedEntries.length })
+    const eventIds = selectedEntries.map((entry) => entry.id)
+    const { isSaved } = await mutation.run(eventIds, scope)
+    if (isSaved) setStep({ name: 'done', eventCount: eventIds.length })
   }
 
   const { isPending: isRestoring, errorMessage } = mutation

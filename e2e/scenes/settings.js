@@ -12,4 +12,5 @@ export const scenes = [
   buildScene('settings'),
   buildScene('event-defaults', /^Event defaults/),
   buildScene('erase', 'Erase all data'),
+  buildScene('erase-confirm', 'Erase all data', 'Continue without a backup'),
 ]

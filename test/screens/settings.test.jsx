@@ -122,11 +122,16 @@ describe('Erase all data', () => {
     await press(label)
   }
 
+  async function eraseWithoutBackup() {
+    await chooseEraseOption('Continue without a backup')
+    await press('Erase everything')
+  }
+
   test('leaves no row, key or exported file', async () => {
     const { database, services } = await renderSettingsWithData()
     services.fileExporter.deleteExportedFiles.mockClear()
 
-    await chooseEraseOption('Erase everything')
+    await eraseWithoutBackup()
 
     expect(await countAllRows(database)).toBe(0)
     expect(await AsyncStorage.getAllKeys()).toEqual([])
@@ -136,7 +141,7 @@ describe('Erase all data', () => {
   test('leaves the app usable at once, with default settings', async () => {
     const { database } = await renderSettingsWithData()
 
-    await chooseEraseOption('Erase everything')
+    await eraseWithoutBackup()
 
     expect(await createEventFromEmptyList(database)).toMatchObject({ currency: 'USD' })
   })
@@ -145,6 +150,15 @@ describe('Erase all data', () => {
     const { database } = await renderSettingsWithData()
 
     await chooseEraseOption('Cancel')
+
+    expect(await listEvents(database)).toHaveLength(1)
+  })
+
+  test('keeps everything when the second question is cancelled', async () => {
+    const { database } = await renderSettingsWithData()
+
+    await chooseEraseOption('Continue without a backup')
+    await press('Cancel')
 
     expect(await listEvents(database)).toHaveLength(1)
   })
@@ -174,7 +188,7 @@ describe('Erase all data', () => {
     const { database } = await renderSettingsWithData()
     failNextWrite(database)
 
-    await chooseEraseOption('Erase everything')
+    await eraseWithoutBackup()
 
     expect(screen.getByText('Could not erase everything, try again')).toBeOnTheScreen()
     expect(await listEvents(database)).toHaveLength(1)
@@ -185,7 +199,7 @@ describe('Erase all data', () => {
     const { services } = await renderSettingsWithData()
     services.fileExporter.deleteExportedFiles.mockRejectedValueOnce(new Error('EACCES'))
 
-    await chooseEraseOption('Erase everything')
+    await eraseWithoutBackup()
 
     expect(screen.getByText('Could not erase everything, try again')).toBeOnTheScreen()
   })

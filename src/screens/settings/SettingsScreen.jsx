@@ -48,7 +48,7 @@ export default function SettingsScreen({ navigation }) {
         <ToggleRow
           icon="check-circle"
           title="Confirm each sale"
-          subtitle="Adds a Confirm tap before a sale is recorded"
+          subtitle="One more tap before it is recorded"
           value={settings.confirmsEachSale}
           onChange={(confirmsEachSale) => saveSettings({ confirmsEachSale })}
         />

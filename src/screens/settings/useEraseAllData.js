@@ -8,6 +8,19 @@ import { eraseDatabase } from '../../database/eraseDatabase'
 import { clearStoredKeys } from '../../database/settingsStorage'
 import { useMutation } from '../../hooks/useMutation'
 
+// A second question keeps a double tap from erasing. After a backup it is also the only check that
+// the file was saved, because the share sheet resolves in the same way when it is dismissed.
+const FINAL_QUESTIONS_BY_CHOICE = {
+  backup: {
+    title: 'Is your backup saved?',
+    message: 'Check that the file arrived where you sent it. Erasing cannot be undone.',
+  },
+  skipBackup: {
+    title: 'Erase with no backup?',
+    message: 'Your records cannot be brought back afterwards.',
+  },
+}
+
 /** exportBackup is that of useBackupExport. Returns { eraseAllData, isErasing }. */
 export function useEraseAllData(exportBackup) {
   const navigation = useNavigation()
@@ -25,23 +38,16 @@ export function useEraseAllData(exportBackup) {
   async function confirmErase() {
     const choice = await choose({
       title: 'Erase all data?',
-      message: 'Every event, sale, photo and setting on this phone goes. This cannot be undone.',
+      message: 'This removes every event, sale, photo and setting from this phone.',
       options: [
-        { value: 'backup', label: 'Back up first', description: 'Save a copy, then decide.' },
-        {
-          value: 'erase',
-          label: 'Erase everything',
-          description: 'Erase now, with no backup.',
-          isDestructive: true,
-        },
+        { value: 'backup', label: 'Back up first' },
+        { value: 'skipBackup', label: 'Continue without a backup', isDestructive: true },
       ],
     })
-    if (choice !== 'backup') return choice === 'erase'
-    if (!(await exportBackup())) return false
-    // The share sheet does not report whether the file was saved or the sheet was dismissed.
+    if (choice === null) return false
+    if (choice === 'backup' && !(await exportBackup())) return false
     return confirm({
-      title: 'Is your backup saved?',
-      message: 'Check that the file arrived where you sent it. Erasing cannot be undone.',
+      ...FINAL_QUESTIONS_BY_CHOICE[choice],
       confirmLabel: 'Erase everything',
       isDestructive: true,
     })

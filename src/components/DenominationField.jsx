@@ -2,15 +2,26 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { SPACING } from '../constants/theme'
+import { MAX_CONTENT_WIDTH, SPACING } from '../constants/theme'
 import { denominationSchema, denominationsSchema } from '../domain/schemas/fields'
 import { createMoneyTextSchema } from '../domain/schemas/formFields'
+import { useLayout } from '../hooks/useLayout'
 import AddValueSheet from './AddValueSheet'
 import Button from './Button'
 import DenominationToggle from './DenominationToggle'
 import Field from './Field'
 
 const LABEL = 'Bills and coins'
+const CELL_PADDING_WIDTH = 46
+const DIGIT_WIDTH = 10
+const MIN_LABEL_LENGTH = 4
+
+/** Returns how many equal cells fit windowWidth when each must hold the longest of labels. */
+function countColumns(windowWidth, labels) {
+  const labelLength = Math.max(MIN_LABEL_LENGTH, ...labels.map((label) => label.length))
+  const gridWidth = Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * SPACING.lg
+  return Math.floor(gridWidth / (CELL_PADDING_WIDTH + labelLength * DIGIT_WIDTH))
+}
 
 function sortAscending(denominations) {
   return [...denominations].sort((left, right) => left - right)
@@ -29,6 +40,9 @@ export default function DenominationField({
   const options = sortAscending(
     new Set([...currency.defaultDenominations, ...currency.optionalDenominations, ...value]),
   )
+  const columnCount = countColumns(useLayout().width, options.map(money.formatDenomination))
+  // The width is a minimum, so that a cell grows with large text. The 0.1 absorbs pixel rounding.
+  const cellStyle = [styles.cell, { minWidth: `${100 / columnCount - 0.1}%` }]
   const hint =
     lockedDenominations.length > 0
       ? 'Those with a lock are in a count or a sale, so they stay.'
@@ -46,23 +60,25 @@ export default function DenominationField({
     <Field label={LABEL} hint={hint} errorMessage={errorMessage}>
       <View role="group" aria-label={LABEL} style={styles.options}>
         {options.map((denomination) => (
-          <DenominationToggle
-            key={denomination}
-            denomination={denomination}
-            money={money}
-            isSelected={value.includes(denomination)}
-            isLocked={lockedDenominations.includes(denomination)}
-            onPress={() => toggleDenomination(denomination)}
-          />
+          <View key={denomination} style={cellStyle}>
+            <DenominationToggle
+              denomination={denomination}
+              money={money}
+              isSelected={value.includes(denomination)}
+              isLocked={lockedDenominations.includes(denomination)}
+              onPress={() => toggleDenomination(denomination)}
+            />
+          </View>
         ))}
-        <Button
-          variant="secondary"
-          size="small"
-          label="Other…"
-          aria-label="Other bill or coin"
-          onPress={() => setIsAdding(true)}
-          style={styles.other}
-        />
+        <View style={cellStyle}>
+          <Button
+            variant="secondary"
+            size="small"
+            label="Other…"
+            aria-label="Other bill or coin"
+            onPress={() => setIsAdding(true)}
+          />
+        </View>
       </View>
       {isAdding && (
         <AddValueSheet
@@ -82,6 +98,6 @@ export default function DenominationField({
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  other: { minWidth: 83 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { padding: SPACING.xs },
 })

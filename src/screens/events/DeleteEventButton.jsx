@@ -14,9 +14,8 @@ export default function DeleteEventButton() {
 
   async function confirmDelete() {
     const isConfirmed = await confirm({
-      title: `Delete ${event.name}?`,
-      message:
-        'Its stock, sales, cash counts, expenses and queues are deleted with it. This cannot be undone.',
+      title: 'Delete this event?',
+      message: `“${event.name}” is deleted with its stock, sales, cash counts, expenses and queues. This cannot be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     })

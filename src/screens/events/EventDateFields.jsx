@@ -3,13 +3,14 @@ import { addDays } from 'date-fns/addDays'
 import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import FormDateField from '../../components/FormDateField'
-import { countEventDays, parseLocalDate, toLocalDate } from '../../domain/dates'
+import { countEventDays, formatWeekday, parseLocalDate, toLocalDate } from '../../domain/dates'
 import { formatCount } from '../../domain/text'
 
 export default function EventDateFields({ form }) {
   const [startDate, endDate] = useWatch({ control: form.control, name: ['startDate', 'endDate'] })
   const [isEndDateChosen, setIsEndDateChosen] = useState(false)
   const dayCount = countEventDays({ startDate, endDate })
+  const weekdays = (dayCount === 1 ? [startDate] : [startDate, endDate]).map(formatWeekday)
 
   // The event keeps its length, unless the vendor chose the end date: that stays while it is valid.
   function getEndDateAfterMove(nextStartDate) {
@@ -36,7 +37,7 @@ export default function EventDateFields({ form }) {
         form={form}
         name="endDate"
         label="End date"
-        hint={dayCount > 0 ? formatCount(dayCount, 'day') : null}
+        hint={`${formatCount(dayCount, 'day')}, ${weekdays.join(' to ')}`}
         onChange={handleEndChange}
       />
     </>

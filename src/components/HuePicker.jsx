@@ -1,7 +1,7 @@
 // A row of swatches for choosing one of HUE_NAMES.
 import { StyleSheet, View } from 'react-native'
 
-import { HUE_NAMES, MIN_TOUCH_SIZE, RADII, SPACING } from '../constants/theme'
+import { HUE_NAMES, MIN_TOUCH_SIZE, RADII } from '../constants/theme'
 import { useTheme } from '../context/ThemeContext'
 import Icon from './Icon'
 import PressableScale from './PressableScale'
@@ -41,7 +41,8 @@ export default function HuePicker({ label, value, onChange, isDisabled = false }
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  // The gap fits all seven swatches on one line of a card at a width of 390 points.
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
   swatch: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -17,9 +17,9 @@ function buildScene(name, steps = [], { sample = true, eventName } = {}) {
 
 function buildNewEventScene(name, buttonNames = []) {
   async function run(page) {
-    await clickButton(page, /^Create/)
+    await clickButton(page, 'Create an event')
     await page.getByRole('textbox').first().fill('Summer Print Market')
-    await clickButton(page, /^(Save|Create)$/)
+    await clickButton(page, 'Save')
     await openTab(page, 'Stock')
     for (const buttonName of buttonNames) await clickButton(page, buttonName)
   }

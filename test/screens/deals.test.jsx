@@ -47,6 +47,7 @@ test('a deal with two tiers covers a whole product', async () => {
   await press('Save')
 
   expect(screen.getByText('3 for 10.00, 5 for 15.00')).toBeOnTheScreen()
+  expect(screen.getByText('Sticker: Frog, Cat')).toBeOnTheScreen()
   expect(screen.getByText('Saves 5.00 on 5')).toBeOnTheScreen()
   const [deal] = await listDeals(database, eventId)
   expect(deal.variantIds.sort()).toEqual(variantIds.sort())
@@ -132,6 +133,14 @@ test('a tier of a stored deal can be replaced', async () => {
   expect(await listDeals(seed.database, seed.eventId)).toMatchObject([
     { tiers: [{ qty: 4, price: 1200 }] },
   ])
+})
+
+test('the product form says that a new variant is outside the deal', async () => {
+  await renderStock(await createStickerEvent({ hasDeal: true }))
+  await press('Edit Sticker')
+  await press('Add a variant')
+
+  expect(screen.getByText(/A new variant is not in “3 for 10.00”/)).toBeOnTheScreen()
 })
 
 test('a deal is deleted after confirmation', async () => {

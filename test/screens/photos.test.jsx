@@ -2,9 +2,10 @@ import { render, screen } from '@testing-library/react-native'
 import Photo from '../../src/components/Photo'
 import { DatabaseProvider } from '../../src/context/DatabaseContext'
 import { getPhoto } from '../../src/database/photoRepository'
+import { saveProduct } from '../../src/database/productRepository'
 import { createOpenEvent, createVariant } from '../factories'
 import { flushUpdates, press } from '../renderApp'
-import { createProduct, readVariants, renderStock } from './stockHelpers'
+import { createEmptyEvent, createProduct, readVariants, renderStock } from './stockHelpers'
 
 const MOTH_JPEG = 'bW90aA=='
 const KOI_JPEG = 'a29p'
@@ -74,6 +75,24 @@ test('a picker failure is reported and can be retried', async () => {
 
   expect(screen.getByText('Could not use that photo, try another')).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Add product photo' })).toBeEnabled()
+})
+
+test('of 600 photos Stock reads only those near the viewport', async () => {
+  const seed = await createEmptyEvent()
+  const variants = Array.from({ length: 600 }, (_, index) => ({
+    label: `Design ${index}`,
+    price: 400,
+    openingQty: 10,
+    chipColor: 'green',
+    newPhoto: btoa(`jpeg ${index}`),
+  }))
+  await saveProduct(seed.database, seed.eventId, { name: 'Sticker', variants })
+  const statements = []
+  seed.database.connection.onStatement = (sql) => statements.push(sql)
+  await renderStock(seed)
+
+  expect(listShownPhotos()).toContain(btoa('jpeg 0'))
+  expect(statements.filter((sql) => sql.includes('FROM photos')).length).toBeLessThan(40)
 })
 
 test('a recycled Photo never shows the previous item, and shows a cached one at once', async () => {

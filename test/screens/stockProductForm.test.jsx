@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import plates from '../../assets/guide/plates.json'
+import { LINKED_PLATE_IDS } from '../../src/constants/guide'
 import { listEvents } from '../../src/database/eventRepository'
 import { addStock } from '../../src/database/variantRepository'
 import { createOpenEvent, createSale, failNextWrite } from '../factories'
@@ -167,7 +169,8 @@ describe('new product', () => {
     await fillNewProduct()
     await press('How to set a price')
 
-    expect(screen.queryByLabelText('Opening quantity')).toBeNull()
+    const { title } = plates.find(({ id }) => id === LINKED_PLATE_IDS.pricing)
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen()
   })
 })
 

@@ -8,10 +8,11 @@ export default function ProductFormScreen({ route }) {
   const title = productId ? 'Edit product' : 'New product'
   return (
     <QueryScreen title={title} query={useStockQuery()}>
-      {({ products }) => (
+      {({ products, deals }) => (
         <ProductEditor
           title={title}
           products={products}
+          deals={deals}
           productId={productId}
           initialVariantId={variantId}
         />

@@ -1,6 +1,6 @@
 // The searchable list of products and variants, with its toolbar and sheets.
 import { useNavigation } from '@react-navigation/native'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import AppList from '../../components/AppList'
@@ -9,7 +9,7 @@ import EmptyState from '../../components/EmptyState'
 import IconButton from '../../components/IconButton'
 import Screen from '../../components/Screen'
 import SearchField from '../../components/SearchField'
-import { SPACING } from '../../constants/theme'
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
 import { useLayout } from '../../hooks/useLayout'
 import ProductRow from './ProductRow'
@@ -26,20 +26,33 @@ export default function StockList({ stock }) {
   const navigation = useNavigation()
   const { isClosed } = useEvent()
   const { width } = useLayout()
+  const listRef = useRef(null)
   const [searchText, setSearchText] = useState('')
   const [selection, setSelection] = useState(null)
   const rows = buildProductRows(stock, searchText)
   const selectedVariant = stock.variants.find((variant) => variant.id === selection?.variantId)
   const AddButton = width >= MIN_WIDTH_FOR_ADD_LABEL ? Button : IconButton
 
+  function changeSearchText(text) {
+    setSearchText(text)
+    listRef.current?.scrollToOffset({ offset: 0, animated: false })
+  }
+
   function selectVariant(variantId) {
     setSelection({ variantId, sheetName: 'menu' })
   }
 
-  function renderRow({ item: { type, product, variant, isLast } }) {
+  function renderRow({ item: { type, product, variant, hasThumbnail, isLast } }) {
     if (type === 'product')
       return <ProductRow product={product} deal={findProductDeal(product, stock.deals)} />
-    return <VariantRow variant={variant} isLast={isLast} onSelect={selectVariant} />
+    return (
+      <VariantRow
+        variant={variant}
+        hasThumbnail={hasThumbnail}
+        isLast={isLast}
+        onSelect={selectVariant}
+      />
+    )
   }
 
   const toolbar = (
@@ -47,7 +60,7 @@ export default function StockList({ stock }) {
       <SearchField
         placeholder="Find a product"
         value={searchText}
-        onChangeText={setSearchText}
+        onChangeText={changeSearchText}
         style={styles.search}
       />
       <StockMenu />
@@ -57,6 +70,7 @@ export default function StockList({ stock }) {
           icon="plus"
           label="Add"
           aria-label="Add a product"
+          style={styles.addButton}
           onPress={() => navigation.navigate('ProductForm')}
         />
       )}
@@ -75,6 +89,7 @@ export default function StockList({ stock }) {
         />
       ) : (
         <AppList
+          ref={listRef}
           data={rows}
           renderItem={renderRow}
           getItemType={getRowType}
@@ -99,5 +114,6 @@ export default function StockList({ stock }) {
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   search: { flex: 1 },
+  addButton: { minHeight: MIN_TOUCH_SIZE },
   list: { paddingTop: 0 },
 })

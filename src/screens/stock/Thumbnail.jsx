@@ -8,6 +8,6 @@ export default function Thumbnail({ name, hue, photoId, newPhoto, size = 44 }) {
     const style = { width: size, height: size, borderRadius: RADII.control }
     return <Photo photoId={photoId} newPhoto={newPhoto} style={style} />
   }
-  const [initial] = name.trim()
-  return <HueTile hue={hue} text={initial?.toUpperCase()} size={size} />
+  const [initial] = name
+  return <HueTile hue={hue} text={initial.toUpperCase()} size={size} />
 }

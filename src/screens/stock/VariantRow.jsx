@@ -19,9 +19,9 @@ function getRemainingTone(variant) {
   return variant.remainingQty === 0 || isBelowThreshold(variant) ? 'warning' : 'default'
 }
 
-export default function VariantRow({ variant, isLast, onSelect }) {
+export default function VariantRow({ variant, hasThumbnail, isLast, onSelect }) {
   const { money, isClosed } = useEvent()
-  const { id, label, productName, photoId, isHidden } = variant
+  const { id, label, productName, chipColor, photoId, productPhotoId, isHidden } = variant
   const price = money.formatAmount(variant.price)
   const remainingText = formatQty(variant.remainingQty)
   const figures = describeVariantFigures(variant, money)
@@ -38,7 +38,9 @@ export default function VariantRow({ variant, isLast, onSelect }) {
         style={styles.content}
       >
         <View style={styles.row}>
-          {photoId ? <Thumbnail photoId={photoId} /> : null}
+          {hasThumbnail && (
+            <Thumbnail name={label} hue={chipColor} photoId={photoId ?? productPhotoId} />
+          )}
           <View style={styles.texts}>
             <View style={styles.title}>
               <AppText

@@ -4,7 +4,8 @@ import { filterVariants } from '../../domain/stock'
 
 /**
  * Returns a { type: 'product', product, variants } row for each product with variants that match
- * searchText, followed by a { type: 'variant', variant, isLast } row for each of them.
+ * searchText, followed by a { type: 'variant', variant, hasThumbnail, isLast } row for each.
+ * hasThumbnail is the same throughout a product, so that its rows align.
  */
 export function buildProductRows({ products, variants }, searchText) {
   const matchesByProductId = groupBy(
@@ -14,10 +15,12 @@ export function buildProductRows({ products, variants }, searchText) {
   return products.flatMap((product) => {
     const matches = matchesByProductId.get(product.id)
     if (!matches) return []
+    const hasThumbnail = product.variants.some((variant) => variant.photoId)
     const variantRows = matches.map((variant, index) => ({
       id: variant.id,
       type: 'variant',
       variant,
+      hasThumbnail,
       isLast: index === matches.length - 1,
     }))
     return [{ id: product.id, type: 'product', product, variants: matches }, ...variantRows]

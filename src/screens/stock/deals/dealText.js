@@ -17,9 +17,13 @@ export function selectVariantsByIds(variants, variantIds) {
   return variants.filter((variant) => idSet.has(variant.id))
 }
 
-/** "4 items: Sticker (3), Koi Pond · A5 Print" */
+/** "Sticker: Frog, Cat" within one product, or "4 items: Sticker (3), Koi Pond · A5 Print". */
 export function describeDealVariants(variants) {
-  const names = [...groupBy(variants, (variant) => variant.productId).values()].map((group) =>
+  const groups = [...groupBy(variants, (variant) => variant.productId).values()]
+  if (groups.length === 1 && variants.length > 1) {
+    return `${variants[0].productName}: ${joinNames(variants.map((variant) => variant.label))}`
+  }
+  const names = groups.map((group) =>
     group.length === 1
       ? getVariantName(group[0])
       : `${group[0].productName} (${formatInteger(group.length)})`,

@@ -3,10 +3,11 @@ import { useState } from 'react'
 
 import { useEvent } from '../../../context/EventContext'
 import { useServices } from '../../../context/ServicesContext'
+import { findProductDeal } from '../stockText'
 import ProductForm from './ProductForm'
 import { buildNewProductValues, buildStoredProductValues } from './productValues'
 
-export default function ProductEditor({ products, productId, ...formProps }) {
+export default function ProductEditor({ products, deals, productId, ...formProps }) {
   const { money } = useEvent()
   const { createId } = useServices()
 
@@ -22,7 +23,12 @@ export default function ProductEditor({ products, productId, ...formProps }) {
   const [draft, setDraft] = useState(() => {
     const product = products.find(({ id }) => id === productId)
     if (!product) return createDraft(products.length)
-    return { id: productId, product, defaultValues: buildStoredProductValues(product, money) }
+    return {
+      id: productId,
+      product,
+      deal: findProductDeal(product, deals),
+      defaultValues: buildStoredProductValues(product, money),
+    }
   })
 
   return (

@@ -7,10 +7,13 @@ import Button from '../../../components/Button'
 import FormScreen from '../../../components/FormScreen'
 import FormTextField from '../../../components/FormTextField'
 import GuideLink from '../../../components/GuideLink'
+import Notice from '../../../components/Notice'
 import { LINKED_PLATE_IDS } from '../../../constants/guide'
 import { SPACING } from '../../../constants/theme'
 import { useEvent } from '../../../context/EventContext'
+import { useSnackbar } from '../../../context/SnackbarContext'
 import { saveProduct } from '../../../database/productRepository'
+import { describeDealTiers } from '../../../domain/stock'
 import { useAnnouncement } from '../../../hooks/useAnnouncement'
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard'
 import { useRecordForm } from '../../../hooks/useRecordForm'
@@ -22,10 +25,11 @@ import SoleVariantFields from './SoleVariantFields'
 import { useVariantList } from './useVariantList'
 import VariantList from './VariantList'
 
-/** draft is { id, defaultValues, product, previousName }; product is absent for a new one. */
+/** draft is { id, defaultValues, product, deal, previousName }. A new product has no `product`. */
 export default function ProductForm({ title, draft, products, initialVariantId, onAddAnother }) {
-  const { id, defaultValues, product, previousName } = draft
+  const { id, defaultValues, product, deal, previousName } = draft
   const { event, money } = useEvent()
+  const showSnackbar = useSnackbar()
   const scrollRef = useRef(null)
   const { form, submit, isDirty, isSaving, errorMessage } = useRecordForm({
     schema: createProductFormSchema(money),
@@ -44,6 +48,13 @@ export default function ProductForm({ title, draft, products, initialVariantId, 
     variantList.expandInvalidVariants()
   }
 
+  // A new product goes to the end of the list, which can be off screen.
+  function leaveAfterSave() {
+    leaveScreen()
+    if (!product)
+      showSnackbar({ message: `Added ${form.getValues('name').trim()}`, tone: 'success' })
+  }
+
   const categoryField = <CategoryField form={form} products={products} />
 
   return (
@@ -56,7 +67,7 @@ export default function ProductForm({ title, draft, products, initialVariantId, 
           </AppText>
         )
       }
-      onSave={() => save(() => leaveScreen())}
+      onSave={() => save(leaveAfterSave)}
       isSaving={isSaving}
       errorMessage={errorMessage}
       scrollRef={scrollRef}
@@ -96,6 +107,12 @@ export default function ProductForm({ title, draft, products, initialVariantId, 
             onScrollTo={(y) => scrollRef.current?.scrollTo({ y })}
           />
         </>
+      )}
+      {deal && variantList.variants.some(({ isStored }) => !isStored) && (
+        <Notice
+          icon="percent"
+          message={`A new variant is not in “${describeDealTiers(deal.tiers, money)}” until you add it in Deals.`}
+        />
       )}
       <Button
         variant="outline"

@@ -7,6 +7,8 @@ import Card from '../../../components/Card'
 import Icon from '../../../components/Icon'
 import ListRow from '../../../components/ListRow'
 import { SPACING } from '../../../constants/theme'
+import { useEvent } from '../../../context/EventContext'
+import { parseMoney } from '../../../domain/money'
 import { useStyles } from '../../../hooks/useStyles'
 import { joinDetails } from '../stockText'
 import Thumbnail from '../Thumbnail'
@@ -15,20 +17,32 @@ import VariantOptions from './VariantOptions'
 
 export default function VariantCard({ form, variant, onToggle, onDuplicate, onRemove }) {
   const styles = useStyles(createStyles)
+  const { money } = useEvent()
   const { index, isExpanded } = variant
   const values = useWatch({ control: form.control, name: `variants.${index}` }) ?? variant
   const { label, price, openingQty, isHidden, chipColor, photoId, newPhoto } = values
   const name = label.trim() || `Variant ${index + 1}`
+  const { amount, errorCode } = parseMoney(price, money.exponent)
 
   return (
     <Card style={[styles.card, isExpanded && styles.expandedCard]}>
       <ListRow
         aria-expanded={isExpanded}
         leading={
-          <Thumbnail name={label} hue={chipColor} photoId={photoId} newPhoto={newPhoto} size={40} />
+          <Thumbnail
+            name={label.trim() || '?'}
+            hue={chipColor}
+            photoId={photoId}
+            newPhoto={newPhoto}
+            size={40}
+          />
         }
         title={name}
-        subtitle={joinDetails([price, openingQty && `opening ${openingQty}`, isHidden && 'hidden'])}
+        subtitle={joinDetails([
+          !errorCode && money.formatMoney(amount),
+          openingQty && `opening ${openingQty}`,
+          isHidden && 'hidden',
+        ])}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} tone="secondary" />}
         onPress={onToggle}
       />

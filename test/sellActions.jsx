@@ -1,18 +1,26 @@
-// Steps and readings that the tests of the Sell tab share. They need installFakeClock.
+// Steps and readings that the tests of the Sell tab share. They need setUpSellTests.
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { AppState } from 'react-native'
+import { AppState, Dimensions } from 'react-native'
 import { getDrawerCounts } from '../src/database/drawerRepository'
 import { listSales } from '../src/database/saleRepository'
 import { PRESS_GUARD_MS } from '../src/hooks/usePressGuard'
-import { createOpenEvent, getRemainingQty } from './factories'
+import { createOpenEvent, createVariant, getRemainingQty } from './factories'
 import { flushUpdates, press, renderEventTab } from './renderApp'
 
 export const PRINT_CHIP = /^A5 Print /
+export const STICKER_CHIP = /^Sticker Frog /
+export const CART_BUTTON = /^Cart: /
 
-/** Gives each test of the file a clock that moves only through advanceClock. */
-export function installFakeClock() {
+export function setWindowSize(width, height) {
+  const size = { width, height, scale: 2, fontScale: 1 }
+  Dimensions.set({ window: size, screen: size })
+}
+
+/** Gives each test of the file a phone-sized window and a clock that advanceClock moves. */
+export function setUpSellTests() {
   beforeEach(() => {
     jest.clearAllMocks()
+    setWindowSize(390, 844)
     jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] })
   })
   afterEach(() => jest.useRealTimers())
@@ -44,7 +52,7 @@ export async function pressInTurn(...names) {
 
 /** Presses one button twice, 50 ms apart, with no database work completing in between. */
 export async function pressTwice(name) {
-  const button = screen.getByRole('button', { name })
+  const button = getButton(name)
   await act(async () => {
     fireEvent.press(button)
     jest.advanceTimersByTime(50)
@@ -54,12 +62,26 @@ export async function pressTwice(name) {
 }
 
 export async function holdButton(name) {
-  fireEvent(screen.getByRole('button', { name }), 'longPress')
+  fireEvent(getButton(name), 'longPress')
   await flushUpdates()
+}
+
+export function getButton(name) {
+  return screen.getByRole('button', { name })
+}
+
+export function queryButton(name) {
+  return screen.queryByRole('button', { name })
 }
 
 export function switchRehearsal() {
   return press('Rehearsal', 'switch')
+}
+
+/** A seed for renderSell: the 4.00 variant of STICKER_CHIP. */
+export function createSticker({ database, eventId }) {
+  const sticker = { productName: 'Sticker', label: 'Frog', category: 'Stickers', price: 400 }
+  return createVariant(database, eventId, sticker)
 }
 
 /**

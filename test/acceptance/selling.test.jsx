@@ -3,14 +3,14 @@ import { countAllRows, createEvent, createTestDatabase, createVariant } from '..
 import { renderEventTab } from '../renderApp'
 import {
   advanceClock,
-  installFakeClock,
+  setUpSellTests,
   pressInTurn,
   PRINT_CHIP,
   renderSell,
   switchRehearsal,
 } from '../sellActions'
 
-installFakeClock()
+setUpSellTests()
 
 test('acceptance 2: a chip shows the name, price and remaining stock', async () => {
   const database = await createTestDatabase()

@@ -13,9 +13,11 @@ import { useSellLayout } from './useSellLayout'
 import { useTenderActions } from './useTenderActions'
 
 const KEY_GAP = SPACING.xs
-const KEY_TEXT_INSET = 8
+const KEY_TEXT_INSET = 12
 const DIGIT_WIDTH_EM = 0.62
 const FONT_SIZES = { min: 11, max: 22, word: 13 }
+// Short numerals stay close in size to the longest one, so that the row reads as one set.
+const MAX_FONT_SIZE_RATIO = 1.4
 const ADD_BILL_ACTIONS = [{ name: 'addAnotherBill', label: 'Add another bill' }]
 
 export default function BillKeys({ isDisabled }) {
@@ -34,6 +36,8 @@ export default function BillKeys({ isDisabled }) {
     minorUnitsPerUnit: 10 ** money.exponent,
   })
   const textWidth = rowWidth / (keyDenominations.length + 1) - KEY_GAP - KEY_TEXT_INSET
+  const getFittingSize = (length) => Math.max(FONT_SIZES.min, textWidth / (length * DIGIT_WIDTH_EM))
+  const maxFontSize = Math.min(FONT_SIZES.max, getFittingSize(longestLength) * MAX_FONT_SIZE_RATIO)
   const otherKeyText = hasOnlyCoinsLeft ? 'Coins' : 'More'
 
   function holdWithHaptic(denomination) {
@@ -45,13 +49,12 @@ export default function BillKeys({ isDisabled }) {
     <View style={styles.row}>
       {keyDenominations.map((denomination) => {
         const text = money.formatDenomination(denomination)
-        const fittingSize = textWidth / (text.length * DIGIT_WIDTH_EM)
         return (
           <BillKey
             key={denomination}
             text={text}
             hue={getDenominationHue(denomination)}
-            fontSize={Math.max(FONT_SIZES.min, Math.min(FONT_SIZES.max, fittingSize))}
+            fontSize={Math.min(maxFontSize, getFittingSize(text.length))}
             aria-label={`Pay with ${text}`}
             isDisabled={isDisabled}
             onPress={() => offerBill(denomination)}

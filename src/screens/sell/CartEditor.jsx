@@ -1,4 +1,5 @@
 // The cart's lines with their steppers, and the rarer ways to price and pay.
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import AppText from '../../components/AppText'
 import Chip from '../../components/Chip'
@@ -6,11 +7,13 @@ import IconButton from '../../components/IconButton'
 import Stepper from '../../components/Stepper'
 import { SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
+import { usePressGuard } from '../../hooks/usePressGuard'
 import { useStyles } from '../../hooks/useStyles'
 import { useCheckoutStore, usePricedCart, useRegister } from './CheckoutContext'
 import { describePricing } from './sellText'
 import { useChangeQty } from './useChangeQty'
 
+const MAX_INLINE_NAME_LENGTH = 36
 const SHEET_LINKS = [
   { sheetName: 'typedTotal', icon: 'edit-2', label: 'Type a total' },
   { sheetName: 'customItem', icon: 'plus', label: 'Custom item' },
@@ -23,11 +26,19 @@ export default function CartEditor() {
   const { dispatch } = useCheckoutStore()
   const { hasFloat } = useRegister()
   const { cart, totals } = usePricedCart()
+  // Removing a line moves another one under the finger.
+  const [removedCount, setRemovedCount] = useState(0)
+  const isGuarded = usePressGuard(removedCount || null)
 
   return (
-    <View>
+    <View style={isGuarded && styles.guarded}>
       {cart.lines.map((line, index) => (
-        <CartLine key={line.id} line={line} lineTotal={totals.lines[index].lineTotal} />
+        <CartLine
+          key={line.id}
+          line={line}
+          lineTotal={totals.lines[index].lineTotal}
+          onRemoved={() => setRemovedCount(removedCount + 1)}
+        />
       ))}
       {/* Always one line high, so that a deal appearing does not move the steppers of the sheet. */}
       <AppText variant="captionStrong" tone="positive" style={styles.pricing}>
@@ -49,18 +60,26 @@ export default function CartEditor() {
   )
 }
 
-function CartLine({ line, lineTotal }) {
+function CartLine({ line, lineTotal, onRemoved }) {
   const styles = useStyles(createStyles)
   const { money } = useEvent()
   const { variantsById } = useRegister()
   const changeQty = useChangeQty()
   const remainingQty = variantsById.get(line.variantId)?.remainingQty
   const setQty = (qty) => changeQty({ item: line, qty, remainingQty })
+  const name = <AppText variant="label">{line.name}</AppText>
+  const isNameLong = line.name.length > MAX_INLINE_NAME_LENGTH
+
+  function removeLine() {
+    setQty(0)
+    onRemoved()
+  }
 
   return (
     <View style={styles.line}>
+      {isNameLong && <View style={styles.longName}>{name}</View>}
       <View style={styles.texts}>
-        <AppText variant="label">{line.name}</AppText>
+        {!isNameLong && name}
         <AppText variant="amount" isTabular>
           {money.formatAmount(lineTotal)}
         </AppText>
@@ -71,7 +90,7 @@ function CartLine({ line, lineTotal }) {
         iconSize={18}
         tone="secondary"
         label={`Remove ${line.name}`}
-        onPress={() => setQty(0)}
+        onPress={removeLine}
         style={styles.removeButton}
       />
     </View>
@@ -80,13 +99,16 @@ function CartLine({ line, lineTotal }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
+    guarded: { pointerEvents: 'box-only' },
     line: {
+      flexWrap: 'wrap',
       flexDirection: 'row',
       alignItems: 'center',
       paddingVertical: SPACING.sm,
       borderBottomWidth: 1,
       borderColor: colors.border,
     },
+    longName: { width: '100%', marginBottom: SPACING.xs },
     texts: { flex: 1, marginRight: SPACING.sm },
     removeButton: { marginRight: -SPACING.md },
     pricing: { minHeight: 28, paddingTop: SPACING.sm },

@@ -13,8 +13,17 @@ import { sumCounts } from '../../domain/denominationCounts'
 import { isTenderEmpty } from '../../domain/tender'
 import { formatCount } from '../../domain/text'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
-import { useCheckoutStore } from './CheckoutContext'
+import { useCheckoutStore, useRegister } from './CheckoutContext'
 import { describeLines, describePricing } from './sellText'
+
+const READY_TEXTS = {
+  title: 'Tap an item to start a sale',
+  hint: 'Then tap the bill. Hold a bill to add several.',
+}
+const NO_FLOAT_TEXTS = {
+  title: 'One step before your first sale',
+  hint: 'Or switch on Rehearsal to practise first.',
+}
 
 function describeCartState({ cart, totals, tender, owedAmount }, money) {
   if (sumCounts(tender.tenderedCounts) > 0) {
@@ -33,19 +42,21 @@ function describeCartState({ cart, totals, tender, owedAmount }, money) {
 export default function CartSummary({ cart, totals, tender, owedAmount, isSaving }) {
   const { money } = useEvent()
   const { dispatch } = useCheckoutStore()
+  const { hasFloat } = useRegister()
   const hasTender = !isTenderEmpty(tender)
   const { detail, tone } = describeCartState({ cart, totals, tender, owedAmount }, money)
   useAnnouncement(hasTender && owedAmount ? detail : null)
 
   if (isCartEmpty(cart)) {
+    const emptyTexts = hasFloat ? READY_TEXTS : NO_FLOAT_TEXTS
     return (
       <View style={styles.row}>
         <View style={styles.texts}>
           <AppText variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {isSaving ? 'Saving…' : 'Tap an item to start a sale'}
+            {isSaving ? 'Saving…' : emptyTexts.title}
           </AppText>
           <AppText variant="caption" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            Then tap the bill. Hold a bill to add several.
+            {emptyTexts.hint}
           </AppText>
         </View>
       </View>
@@ -81,7 +92,7 @@ export default function CartSummary({ cart, totals, tender, owedAmount, isSaving
           <AppText
             variant="captionStrong"
             tone={tone}
-            numberOfLines={2}
+            numberOfLines={tone === 'secondary' ? 1 : 2}
             maxFontSizeMultiplier={1.1}
             style={styles.detail}
           >

@@ -5,6 +5,7 @@ import { SPACING } from '../../constants/theme'
 import { isCartEmpty } from '../../domain/cart'
 import { previewPayment } from '../../domain/tender'
 import { usePressGuard } from '../../hooks/usePressGuard'
+import { useStyles } from '../../hooks/useStyles'
 import { useCheckoutState, usePricedCart, useRegister } from './CheckoutContext'
 import FailedSale from './FailedSale'
 import LastSale from './LastSale'
@@ -13,6 +14,7 @@ import TenderPanel from './TenderPanel'
 
 /** isInline puts the dock in the flow of the side panel. */
 export default function CheckoutDock({ isInline = false }) {
+  const styles = useStyles(createStyles)
   const { drawerCounts, variantsById } = useRegister()
   const { tender, isWarningShown, unsavedSales, lastSale, controlsChangedAt } = useCheckoutState(
     (state) => state,
@@ -32,6 +34,7 @@ export default function CheckoutDock({ isInline = false }) {
 
   return (
     <View style={[isInline ? styles.inline : styles.overlay, isGuarded && styles.guarded]}>
+      {(hasTicket || hasWarning) && <View style={styles.backdrop} />}
       <ScrollView bounces={false} keyboardShouldPersistTaps="handled" style={styles.cardList}>
         {failedSales
           .filter((sale) => sale !== expandedFailure)
@@ -65,10 +68,13 @@ export default function CheckoutDock({ isInline = false }) {
   )
 }
 
-const styles = StyleSheet.create({
-  overlay: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '100%' },
-  inline: { maxHeight: '100%' },
-  guarded: { pointerEvents: 'box-only' },
-  cardList: { flexGrow: 0 },
-  card: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
-})
+const createStyles = (colors) =>
+  StyleSheet.create({
+    overlay: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '100%' },
+    inline: { maxHeight: '100%' },
+    guarded: { pointerEvents: 'box-only' },
+    // Hides the chips that would show around a ticket's notches and below it.
+    backdrop: { position: 'absolute', inset: 0, top: SPACING.xl, backgroundColor: colors.page },
+    cardList: { flexGrow: 0 },
+    card: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
+  })

@@ -13,7 +13,7 @@ import { useVariantFilter } from './useVariantFilter'
 
 // Constant, and enough for a sale's ticket, so that no change in the dock moves a chip.
 const DOCK_CLEARANCE = 232
-const PICTURE_HEIGHTS = { short: 44, regular: 60, tablet: 96 }
+const PICTURE_HEIGHTS = { short: 44, regular: 54, tablet: 96 }
 
 function getPictureHeight(variants, { isWide, isShort }) {
   if (!variants.some((variant) => variant.photoId ?? variant.productPhotoId)) return 0

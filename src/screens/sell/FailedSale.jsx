@@ -6,6 +6,7 @@ import Icon from '../../components/Icon'
 import { SPACING } from '../../constants/theme'
 import { useDialog } from '../../context/DialogContext'
 import { useEvent } from '../../context/EventContext'
+import { sumCounts } from '../../domain/denominationCounts'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useCheckoutStore } from './CheckoutContext'
 import SaleStrip from './SaleStrip'
@@ -20,6 +21,9 @@ export default function FailedSale({ unsavedSale, isExpanded = false, style }) {
   const saveSale = useSaveSale()
   const { id: saleId, cart, totals, payment, errorMessage } = unsavedSale
   const paymentText = describePayment({ ...payment, total: totals.total }, money)
+  // The buyer is waiting for their change whether or not the write succeeds.
+  const changeDue = payment.keepsChange ? 0 : sumCounts(payment.tenderedCounts) - totals.total
+  const changeText = changeDue > 0 ? `Change due ${money.formatAmount(changeDue)} · ` : ''
   useAnnouncement(errorMessage)
 
   function retrySale() {
@@ -39,7 +43,7 @@ export default function FailedSale({ unsavedSale, isExpanded = false, style }) {
 
   if (!isExpanded) {
     return (
-      <SaleStrip tone="danger" title={errorMessage} detail={paymentText} style={style}>
+      <SaleStrip tone="danger" title={errorMessage} detail={changeText + paymentText} style={style}>
         <Button variant="outline" size="small" label="Try again" onPress={retrySale} />
       </SaleStrip>
     )
@@ -64,7 +68,7 @@ export default function FailedSale({ unsavedSale, isExpanded = false, style }) {
     >
       <View style={styles.row}>
         <AppText variant="detail" tone="secondary" numberOfLines={2} style={styles.fill}>
-          {describeLines(cart.lines)}
+          {changeText + describeLines(cart.lines)}
         </AppText>
         <Button variant="text" label="Discard sale" onPress={discardSale} />
       </View>

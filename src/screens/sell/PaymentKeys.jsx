@@ -16,6 +16,7 @@ import { useTenderActions } from './useTenderActions'
 
 // Longer pieces go on a line of their own, below the word Exact.
 const MAX_INLINE_DETAIL_LENGTH = 10
+const MAX_COMPACT_LINE_LENGTH = 7
 
 export default function PaymentKeys({ total, tender, isDisabled }) {
   const { event, money } = useEvent()
@@ -55,11 +56,19 @@ export default function PaymentKeys({ total, tender, isDisabled }) {
   )
 }
 
+/** Native wrapping would break a long word in the middle. */
+function splitAtFirstSpace(label) {
+  const [firstWord, ...otherWords] = label.split(' ')
+  return [firstWord, otherWords.join(' ')].filter(Boolean)
+}
+
 /** Unlike Button it never grows: its text is limited to two lines. */
 function PaymentKey({ variant, icon, label, detail = '', isCompact, isDisabled, onPress }) {
   const { color, ...surfaceStyle } = getButtonColors(useTheme().colors, variant)
   const isStacked = isCompact || detail.length > MAX_INLINE_DETAIL_LENGTH
-  const textProps = { align: 'center', adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.2 }
+  const labelLines = isCompact ? splitAtFirstSpace(label) : [label]
+  const hasLongLine = isCompact && labelLines.some((line) => line.length > MAX_COMPACT_LINE_LENGTH)
+  const textProps = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.2 }
 
   return (
     <PressableScale
@@ -69,22 +78,18 @@ function PaymentKey({ variant, icon, label, detail = '', isCompact, isDisabled, 
       style={[styles.key, surfaceStyle, !isStacked && styles.inline, isDisabled && styles.disabled]}
     >
       {icon ? <Icon name={icon} size={18} color={color} /> : null}
-      <AppText
-        {...textProps}
-        variant={isCompact ? 'action' : 'cardTitle'}
-        numberOfLines={label.includes(' ') ? 2 : 1}
-        style={[styles.text, { color }]}
-      >
-        {label}
-      </AppText>
-      {detail ? (
+      {labelLines.map((line, index) => (
         <AppText
+          key={index}
           {...textProps}
-          variant="captionStrong"
-          tone="secondary"
-          numberOfLines={1}
-          style={styles.text}
+          variant={isCompact ? 'action' : 'cardTitle'}
+          style={[styles.text, hasLongLine && styles.smallText, { color }]}
         >
+          {line}
+        </AppText>
+      ))}
+      {detail ? (
+        <AppText {...textProps} variant="captionStrong" tone="secondary" style={styles.text}>
           {detail}
         </AppText>
       ) : null}
@@ -106,5 +111,6 @@ const styles = StyleSheet.create({
   },
   inline: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.xs },
   text: { flexShrink: 1, maxWidth: '100%' },
+  smallText: { fontSize: 11, lineHeight: 14 },
   disabled: { opacity: DISABLED_OPACITY },
 })

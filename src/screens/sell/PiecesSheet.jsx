@@ -23,7 +23,7 @@ function describeDraft({ payment, owedAmount, changeDue, unmatchedChange, errorM
   if (errorMessage) return errorMessage
   if (owedAmount > 0) return `${formatAmount(owedAmount)} still owed`
   const dueText = `Change due ${formatAmount(changeDue)}`
-  if (unmatchedChange > 0) return `${dueText} · ${formatAmount(unmatchedChange)} more to hand back`
+  if (unmatchedChange > 0) return `${dueText} · ${formatAmount(unmatchedChange)} to go`
   if (unmatchedChange < 0) return `${dueText} · ${formatAmount(-unmatchedChange)} too much`
   return changeDue > 0 ? `${dueText} · ${describePieces(payment.changeCounts, money)}` : dueText
 }

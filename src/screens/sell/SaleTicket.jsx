@@ -4,15 +4,19 @@ import AppText from '../../components/AppText'
 import FitText from '../../components/FitText'
 import Ticket from '../../components/Ticket'
 import { SPACING } from '../../constants/theme'
+import { useLayout } from '../../hooks/useLayout'
+
+const COMPACT_FONT_SIZE = 36
 
 /** heading is the row above the amount. suffix is a word after the amount. */
 export default function SaleTicket({ tone, heading, amountText, suffix, detail, style, children }) {
+  const { isShort } = useLayout()
   const head = (
     <>
       <View style={styles.heading}>{heading}</View>
       <View style={styles.figures}>
         <View style={styles.amount}>
-          <FitText variant="display" fontSize={suffix ? 38 : undefined}>
+          <FitText variant="display" fontSize={suffix || isShort ? COMPACT_FONT_SIZE : undefined}>
             {amountText}
           </FitText>
           {suffix ? (

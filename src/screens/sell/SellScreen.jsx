@@ -18,20 +18,20 @@ import { useRehearsal } from './useRehearsal'
 export default function SellScreen() {
   const { isClosed } = useEvent()
   const { left, right } = useSafeAreaInsets()
+  const [store] = useState(createCheckoutStore)
   const styles = useStyles(createStyles)
   return (
     // Screen is not used: its keyboard avoidance would lift the tender panel over search results.
     <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
-      {isClosed ? <ClosedState /> : <ActiveSellTab />}
+      {isClosed ? <ClosedState /> : <ActiveSellTab store={store} />}
     </View>
   )
 }
 
-function ActiveSellTab() {
+function ActiveSellTab({ store }) {
   const { event } = useEvent()
   const { keepAwake } = useServices()
   const query = useQuery(getSellData, event.id, updateSellDataAfterSale)
-  const [store] = useState(createCheckoutStore)
   const rehearsal = useRehearsal()
 
   useFocusEffect(

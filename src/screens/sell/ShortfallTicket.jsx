@@ -87,7 +87,7 @@ function AdviceRow({ text, onApply }) {
       <AppText variant="label" style={styles.fill}>
         {text}
       </AppText>
-      <Button size="small" label="Got it" aria-label={`Got it: ${text}`} onPress={onApply} />
+      <Button size="small" label="Record" aria-label={`Record: ${text}`} onPress={onApply} />
     </View>
   )
 }

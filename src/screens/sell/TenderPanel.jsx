@@ -52,7 +52,8 @@ function FloatPrompt() {
     <>
       <View style={styles.promptText}>
         <AppText variant="detail" tone="secondary">
-          Count your float before the first sale, even if it is zero. Rehearsal works without it.
+          Count the bills in your cash box, even if there are none, so that every sale shows its
+          change.
         </AppText>
       </View>
       <Button label="Count the float" icon="inbox" onPress={() => navigation.navigate('Cash')} />

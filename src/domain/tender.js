@@ -1,6 +1,6 @@
 // What the buyer has offered for the cart so far: { tenderedCounts, paymentLabel }.
 import { calculateChange, findFewestPieces } from './change'
-import { addCounts, sumCounts } from './denominationCounts'
+import { addCounts, countPieces, sumCounts } from './denominationCounts'
 import { sortAscending } from './integerMath'
 import { getPayableCounts, settlePayment } from './payment'
 import { RuleError } from './RuleError'
@@ -36,16 +36,17 @@ export function findExactTender({ total, tenderedCounts, denominations }) {
 
 /**
  * Returns a coin with which denominations can form amount, or null when they already can: the
- * largest of candidateCoins that does, or else a coin worth the remainder.
+ * one of candidateCoins that needs the fewest pieces, or else a coin worth the remainder.
  */
 export function findMissingCoin({ amount, denominations, candidateCoins }) {
   const unlimitedCounts = Object.fromEntries(denominations.map((value) => [value, Infinity]))
   const { shortfall } = calculateChange(amount, unlimitedCounts)
   if (shortfall === 0) return null
-  const workableCoins = candidateCoins.filter((coin) =>
-    findFewestPieces(amount, [...denominations, coin]),
-  )
-  return workableCoins.length > 0 ? Math.max(...workableCoins) : shortfall
+  const [bestOption] = candidateCoins
+    .map((coin) => ({ coin, counts: findFewestPieces(amount, [...denominations, coin]) }))
+    .filter(({ counts }) => counts !== null)
+    .sort((left, right) => countPieces(left.counts) - countPieces(right.counts))
+  return bestOption?.coin ?? shortfall
 }
 
 /**

@@ -1,6 +1,7 @@
 import { importStock } from '../../src/database/stockTransferRepository'
 import { openTab, press } from '../renderApp'
 import {
+  advanceClock,
   pressInTurn,
   PRINT_CHIP,
   renderSell,
@@ -32,7 +33,7 @@ jest.mock('../../src/screens/sell/TenderPanel', () =>
 
 setUpSellTests()
 
-function renderVariants(variantCount) {
+async function renderVariants(variantCount) {
   const rows = Array.from({ length: variantCount - 1 }, (_, index) => ({
     productName: 'Sticker',
     variantLabel: `Design ${index}`,
@@ -40,7 +41,12 @@ function renderVariants(variantCount) {
     unitCost: 0,
     openingQty: 5,
   }))
-  return renderSell({ seed: ({ database, eventId }) => importStock(database, eventId, rows) })
+  const fixture = await renderSell({
+    seed: ({ database, eventId }) => importStock(database, eventId, rows),
+  })
+  // FlashList mounts the rows beyond the viewport some frames after the first ones.
+  await advanceClock(1000)
+  return fixture
 }
 
 /** Returns the renders and the SQL statements that runSteps causes. */

@@ -14,3 +14,8 @@ export function groupBy(items, getKey) {
   }
   return groups
 }
+
+/** Returns an object with the sum of each named field over items. */
+export function sumFields(items, fieldNames) {
+  return Object.fromEntries(fieldNames.map((name) => [name, sumBy(items, (item) => item[name])]))
+}

@@ -33,3 +33,8 @@ export async function downloadFile(page, buttonName) {
   ])
   return readFile(await download.path(), 'utf8')
 }
+
+/** Scrolls the heading with this exact name to the top of its scroll view. */
+export function scrollToHeading(page, name) {
+  return page.getByRole('heading', { name, exact: true }).evaluate((node) => node.scrollIntoView())
+}

@@ -5,3 +5,9 @@ const TONE_ALIASES = { default: 'text', secondary: 'textSecondary' }
 export function getToneColor(colors, tone) {
   return colors.hues[tone]?.text ?? colors[TONE_ALIASES[tone] ?? tone]
 }
+
+/** Returns the tone of a signed amount. Zero and null have the default tone. */
+export function getAmountTone(amount) {
+  if (amount < 0) return 'danger'
+  return amount > 0 ? 'positive' : 'default'
+}

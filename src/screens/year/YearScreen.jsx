@@ -1,6 +1,31 @@
-// Route target; not built yet.
+// Year in numbers: a year's events compared, with each currency apart. Route params: year (optional).
+import EmptyState from '../../components/EmptyState'
+import QueryBoundary from '../../components/QueryBoundary'
 import Screen from '../../components/Screen'
+import { listEvents } from '../../database/eventRepository'
+import { useQuery } from '../../hooks/useQuery'
+import YearPicker from './YearPicker'
 
-export default function YearScreen() {
-  return <Screen title="Year" />
+export default function YearScreen({ navigation, route }) {
+  const query = useQuery(listEvents)
+  return (
+    <Screen title="Year in numbers">
+      <QueryBoundary query={query}>
+        {(events) =>
+          events.length > 0 ? (
+            <YearPicker events={events} initialYear={route.params?.year} />
+          ) : (
+            <EmptyState
+              icons={['calendar', 'bar-chart-2', 'award']}
+              title="No events to compare yet"
+              message="After a few events, this shows which ones paid best and where the money went."
+              actionLabel="Create an event"
+              actionIcon="plus"
+              onAction={() => navigation.navigate('NewEvent')}
+            />
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  )
 }

@@ -1,0 +1,38 @@
+// The chips that choose a year, above that year's figures.
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+import FilterChips from '../../components/FilterChips'
+import QueryBoundary from '../../components/QueryBoundary'
+import { getYearFigures } from '../../database/yearRepository'
+import { getDefaultYear, listEventYears } from '../../domain/yearFigures'
+import { useQuery } from '../../hooks/useQuery'
+import { useToday } from '../../hooks/useToday'
+import YearFigures from './YearFigures'
+
+/** events holds every event and is not empty. */
+export default function YearPicker({ events, initialYear }) {
+  const today = useToday()
+  const [selectedYear, setSelectedYear] = useState(String(initialYear))
+  const years = listEventYears(events)
+  const year = years.includes(selectedYear) ? selectedYear : getDefaultYear(events, today)
+  const query = useQuery(getYearFigures, year)
+
+  return (
+    <>
+      <FilterChips
+        label="Year"
+        options={years.map((value) => ({ value, label: value }))}
+        value={year}
+        onChange={setSelectedYear}
+        style={styles.chips}
+      />
+      <QueryBoundary query={query}>
+        {(summaries) => <YearFigures year={year} summaries={summaries} />}
+      </QueryBoundary>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  chips: { marginHorizontal: 0 },
+})

@@ -22,6 +22,7 @@ export default function BestSellersCard({ items, money, onExplain }) {
   return (
     <FigureCard title="Best sellers" onExplain={onExplain}>
       <SegmentedControl
+        isOnCard
         label="Rank best sellers"
         options={RANKING_OPTIONS}
         value={fieldName}

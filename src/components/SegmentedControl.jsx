@@ -6,11 +6,22 @@ import { useStyles } from '../hooks/useStyles'
 import AppText from './AppText'
 import PressableScale from './PressableScale'
 
-/** options is [{ value, label }]. label is the accessibility label. */
-export default function SegmentedControl({ label, options, value, onChange, style }) {
+/** options is [{ value, label }]. label is the accessibility label. isOnCard outlines the track. */
+export default function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  isOnCard = false,
+  style,
+}) {
   const styles = useStyles(createStyles)
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isOnCard && styles.outlined, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value
         return (
@@ -46,6 +57,7 @@ const createStyles = (colors) =>
       borderRadius: RADII.card - 1,
       backgroundColor: colors.card,
     },
+    outlined: { marginBottom: SPACING.xs, borderWidth: 1, borderColor: colors.track },
     segment: {
       flex: 1,
       justifyContent: 'center',

@@ -1,13 +1,8 @@
 // The words and rows that Numbers, Closeout, the PDF and the year use for the same figures.
+import { COUNT_KIND_LABELS } from '../constants/recordLabels'
 import { DEFAULT_PAYMENT_LABEL } from '../constants/records'
 import { formatPercent } from './moneyFormat'
 import { formatCount, formatInteger } from './text'
-
-export const COUNT_KIND_LABELS = {
-  opening: 'Opening float',
-  recount: 'Recount',
-  closing: 'Final count',
-}
 
 /** Returns formatAmount(amount), or a dash when amount is null. */
 export function formatOptionalAmount(amount, formatAmount) {

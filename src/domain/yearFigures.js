@@ -16,10 +16,10 @@ export function listEventYears(events) {
   return [...new Set(events.map(getEventYear))].sort().reverse()
 }
 
-/** Returns the year of the latest event that has started, or else of the next one. */
-export function getDefaultYear(events, today) {
-  const startedEvents = events.filter((event) => event.startDate <= today)
-  return listEventYears(startedEvents)[0] ?? listEventYears(events).at(-1)
+/** Returns the year of the latest closed event or, with none closed, the earliest year. */
+export function getDefaultYear(events) {
+  const closedEvents = events.filter((event) => event.status === 'closed')
+  return listEventYears(closedEvents)[0] ?? listEventYears(events).at(-1)
 }
 
 /** Returns events by fieldName, 'net' or 'netPerHour', highest first and null last. */

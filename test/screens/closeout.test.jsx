@@ -93,7 +93,7 @@ describe('the summary', () => {
 
     await press('Count the drawer')
 
-    expect(screen.getByRole('heading', { name: /^Final ?count$/i })).toBeVisible()
+    expect(screen.getByRole('heading', { name: 'Final count' })).toBeVisible()
   })
 })
 

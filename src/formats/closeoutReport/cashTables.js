@@ -1,9 +1,9 @@
 // The report's tables of expenses and of the cash drawer.
 import { EXPENSE_CATEGORY_DETAILS } from '../../constants/expenseCategories'
+import { COUNT_KIND_LABELS, MOVEMENT_KIND_LABELS } from '../../constants/recordLabels'
 import { describeDifference, describePieces } from '../../domain/cashText'
 import { sumBy } from '../../domain/collections'
 import { formatDate } from '../../domain/dates'
-import { COUNT_KIND_LABELS } from '../../domain/figureText'
 import {
   bindSumColumn,
   createLabelColumn,
@@ -12,13 +12,6 @@ import {
   createTimeColumn,
 } from './columns'
 import { renderTable } from './table'
-
-const MOVEMENT_KIND_LABELS = {
-  in: 'Cash in',
-  out: 'Cash out',
-  break: 'Broke a bill',
-  refund: 'Refund',
-}
 
 function getCategoryLabel(category) {
   return EXPENSE_CATEGORY_DETAILS[category].label

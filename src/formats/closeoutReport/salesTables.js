@@ -1,4 +1,5 @@
 // The report's tables of sales and stock.
+import { WRITE_OFF_REASON_LABELS } from '../../constants/recordLabels'
 import { formatWeekdayDate } from '../../domain/dates'
 import { buildDayFigures, calculateWriteOffCost } from '../../domain/eventFigures'
 import { listRevenueRows } from '../../domain/figureText'
@@ -14,8 +15,6 @@ import {
   createTimeColumn,
 } from './columns'
 import { renderTable } from './table'
-
-const WRITE_OFF_REASON_LABELS = { damaged: 'Damaged', lost: 'Lost' }
 
 export function renderPaymentTable(report, money) {
   const records = listRevenueRows(report)

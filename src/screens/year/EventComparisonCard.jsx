@@ -38,6 +38,7 @@ export default function EventComparisonCard({ events, money }) {
   return (
     <FigureCard title="Events compared">
       <SegmentedControl
+        isOnCard
         label="Compare events by"
         options={MEASURE_OPTIONS}
         value={fieldName}

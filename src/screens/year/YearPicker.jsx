@@ -6,15 +6,13 @@ import QueryBoundary from '../../components/QueryBoundary'
 import { getYearFigures } from '../../database/yearRepository'
 import { getDefaultYear, listEventYears } from '../../domain/yearFigures'
 import { useQuery } from '../../hooks/useQuery'
-import { useToday } from '../../hooks/useToday'
 import YearFigures from './YearFigures'
 
 /** events holds every event and is not empty. */
-export default function YearPicker({ events, initialYear }) {
-  const today = useToday()
-  const [selectedYear, setSelectedYear] = useState(String(initialYear))
+export default function YearPicker({ events }) {
+  const [selectedYear, setSelectedYear] = useState(null)
   const years = listEventYears(events)
-  const year = years.includes(selectedYear) ? selectedYear : getDefaultYear(events, today)
+  const year = years.includes(selectedYear) ? selectedYear : getDefaultYear(events)
   const query = useQuery(getYearFigures, year)
 
   return (

@@ -1,4 +1,4 @@
-// Year in numbers: a year's events compared, with each currency apart. Route params: year (optional).
+// Year in numbers: a year's events compared, with each currency apart.
 import EmptyState from '../../components/EmptyState'
 import QueryBoundary from '../../components/QueryBoundary'
 import Screen from '../../components/Screen'
@@ -6,14 +6,14 @@ import { listEvents } from '../../database/eventRepository'
 import { useQuery } from '../../hooks/useQuery'
 import YearPicker from './YearPicker'
 
-export default function YearScreen({ navigation, route }) {
+export default function YearScreen({ navigation }) {
   const query = useQuery(listEvents)
   return (
     <Screen title="Year in numbers">
       <QueryBoundary query={query}>
         {(events) =>
           events.length > 0 ? (
-            <YearPicker events={events} initialYear={route.params?.year} />
+            <YearPicker events={events} />
           ) : (
             <EmptyState
               icons={['calendar', 'bar-chart-2', 'award']}

@@ -29,8 +29,8 @@ function describeContent({ events, photos, settings }) {
 }
 
 function describeSideEffects({ settings }) {
-  const settingsText = settings ? 'Its settings take the place of yours. ' : ''
-  return `${settingsText}Events on this phone that are not in the backup stay as they are.`
+  const settingsText = settings ? 'Your settings are replaced too. ' : ''
+  return `${settingsText}Events that are not in the backup stay as they are.`
 }
 
 export default function BackupPreview({

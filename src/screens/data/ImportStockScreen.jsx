@@ -111,7 +111,6 @@ export default function ImportStockScreen() {
   return (
     <Screen
       title={TITLES_BY_STEP[step.name] ?? 'Import stock'}
-      subtitle={event.name}
       onBack={STEPS_WITH_PREVIOUS.includes(step.name) ? showPreviousStep : undefined}
     >
       {renderStep()}

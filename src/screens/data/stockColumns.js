@@ -24,7 +24,8 @@ export function getColumnName({ header, index }) {
 }
 
 export function describeSampleValues({ sampleValues }) {
-  const characters = [...sampleValues.join(' · ').replace(/\s+/g, ' ')]
+  const text = [...new Set(sampleValues)].join(' · ')
+  const characters = [...text.replace(/\s+/g, ' ')]
   const ellipsis = characters.length > MAX_SAMPLE_LENGTH ? '…' : ''
   return characters.slice(0, MAX_SAMPLE_LENGTH).join('') + ellipsis
 }

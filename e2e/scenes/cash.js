@@ -66,6 +66,11 @@ const SAMPLE_SCENES = {
     await clickButton(page, /^Exact/)
     await openTab(page, 'Cash')
   },
+  async 'final-count'(page) {
+    await openCashAction(page, 'Close out')
+    await clickButton(page, 'Count the drawer')
+    await enterCount(page, '20', '3')
+  },
   'cash-in': (page) => openCashAction(page, 'Cash in'),
   async 'cash-out'(page) {
     await openEventTab(page, 'Cash')

@@ -3,6 +3,7 @@ import { closeEvent } from '../../src/database/eventRepository'
 import { recordSale } from '../../src/database/saleRepository'
 import { buildSale, createSale, failNextWrite, getRemainingQty } from '../factories'
 import { press } from '../renderApp'
+import { installFakeClock } from '../sellActions'
 import { setTimeZone } from '../setTimeZone'
 import {
   enterCounts,
@@ -12,6 +13,8 @@ import {
   saveRecount,
   sellForTwenty,
 } from './cashActions'
+
+installFakeClock()
 
 const SALE_ROW = /^A5 Print, \$/
 

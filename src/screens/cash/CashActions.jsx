@@ -31,7 +31,7 @@ export default function CashActions({ onRecount }) {
             style={[styles.action, isPrimary && styles.primary]}
           >
             <Icon name={icon} size={18} tone={tone} />
-            <AppText variant="action" tone={tone} align="center" maxFontSizeMultiplier={1.15}>
+            <AppText variant="action" tone={tone} align="center">
               {title}
             </AppText>
           </Card>
@@ -43,10 +43,9 @@ export default function CashActions({ onRecount }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', gap: SPACING.sm },
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm - 2 },
     action: {
       flexGrow: 1,
-      flexShrink: 1,
       alignItems: 'center',
       gap: SPACING.xs,
       paddingHorizontal: SPACING.xs,

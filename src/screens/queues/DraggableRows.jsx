@@ -6,13 +6,11 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated'
 import Sortable from 'react-native-sortables'
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme'
 import { useServices } from '../../context/ServicesContext'
-import { useScrollAfterAdd } from './useScrollAfterAdd'
 
 /** onReorder(items) resolves to { isSaved }. */
-export default function DraggableRows({ items, renderRow, actions, addCount, onReorder }) {
+export default function DraggableRows({ items, renderRow, actions, onContentResize, onReorder }) {
   const { haptics } = useServices()
   const scrollRef = useAnimatedRef()
-  const handleContentSizeChange = useScrollAfterAdd(scrollRef, addCount)
   const navigation = useNavigation()
   const [gridKey, remountGrid] = useReducer((key) => key + 1, 0)
 
@@ -31,7 +29,7 @@ export default function DraggableRows({ items, renderRow, actions, addCount, onR
     <Animated.ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={handleContentSizeChange}
+      onContentSizeChange={() => onContentResize(scrollRef.current)}
       contentContainerStyle={styles.content}
     >
       <Sortable.Grid
@@ -41,6 +39,7 @@ export default function DraggableRows({ items, renderRow, actions, addCount, onR
         rowGap={SPACING.sm}
         customHandle
         scrollableRef={scrollRef}
+        autoScrollActivationOffset={MIN_TOUCH_SIZE}
         overDrag="vertical"
         enableActiveItemSnap={false}
         activeItemScale={1.02}

@@ -1,5 +1,6 @@
 // The actions on a whole queue: Suggest restock and Clear list.
 import { StyleSheet, View } from 'react-native'
+import AppText from '../../components/AppText'
 import Button from '../../components/Button'
 import { SPACING } from '../../constants/theme'
 import { useDialog } from '../../context/DialogContext'
@@ -10,7 +11,7 @@ import { useAction } from '../../hooks/useMutation'
 import { QUEUE_LABELS } from './queueText'
 import { useSuggestRestock } from './useSuggestRestock'
 
-export default function QueueActions({ queue, itemCount, doneCount }) {
+export default function QueueActions({ queue, itemCount, doneCount, hint }) {
   const { event } = useEvent()
   const { choose } = useDialog()
   const addSuggestions = useSuggestRestock()
@@ -33,12 +34,20 @@ export default function QueueActions({ queue, itemCount, doneCount }) {
       {isRestock && (
         <Button variant="secondary" icon="zap" label="Suggest restock" onPress={addSuggestions} />
       )}
-      <Button variant="text" label="Clear list" onPress={confirmClear} style={styles.clear} />
+      <View style={styles.row}>
+        {hint ? (
+          <AppText variant="caption" tone="secondary" style={styles.hint}>
+            {hint}
+          </AppText>
+        ) : null}
+        <Button variant="text" label="Clear list" onPress={confirmClear} />
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   actions: { gap: SPACING.xs },
-  clear: { alignSelf: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+  hint: { flex: 1 },
 })

@@ -13,6 +13,7 @@ import QueueActions from './QueueActions'
 import QueueItemSheet from './QueueItemSheet'
 import QueueRow from './QueueRow'
 import { describePosition } from './queueText'
+import { useScrollAfterAdd } from './useScrollAfterAdd'
 import VirtualizedRows from './VirtualizedRows'
 
 // Dragging needs every row mounted, so a longer queue is virtualized and reordered from the sheet.
@@ -24,6 +25,7 @@ export default function QueueList({ queue, items, addCount }) {
   const runUpdate = useAction(updateQueueItem)
   const runReorder = useAction(reorderQueueItems)
   const [editedId, setEditedId] = useState(null)
+  const scrollAfterAdd = useScrollAfterAdd(addCount)
 
   const editedIndex = items.findIndex((item) => item.id === editedId)
   const doneCount = items.filter((item) => item.isDone).length
@@ -59,9 +61,14 @@ export default function QueueList({ queue, items, addCount }) {
   }
 
   const actions = isClosed ? null : (
-    <QueueActions queue={queue} itemCount={items.length} doneCount={doneCount} />
+    <QueueActions
+      queue={queue}
+      itemCount={items.length}
+      doneCount={doneCount}
+      hint={isDraggable ? null : 'Too long to drag. Tap an item to move it.'}
+    />
   )
-  const rowProps = { items, renderRow, actions, addCount }
+  const rowProps = { items, renderRow, actions, onContentResize: scrollAfterAdd }
 
   return (
     <>

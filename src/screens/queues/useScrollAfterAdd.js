@@ -1,12 +1,12 @@
 // Brings an appended row into view once it has been laid out.
 import { useRef } from 'react'
 
-/** Returns an onContentSizeChange handler that scrolls to the end once per change of addCount. */
-export function useScrollAfterAdd(listRef, addCount) {
+/** Returns scrollAfterAdd(list), which scrolls list to its end once per change of addCount. */
+export function useScrollAfterAdd(addCount) {
   const handledCountRef = useRef(addCount)
-  return function handleContentSizeChange() {
-    if (handledCountRef.current === addCount) return
+  return function scrollAfterAdd(list) {
+    if (!list || handledCountRef.current === addCount) return
     handledCountRef.current = addCount
-    listRef.current?.scrollToEnd({ animated: true })
+    list.scrollToEnd({ animated: true })
   }
 }

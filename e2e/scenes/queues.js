@@ -27,6 +27,7 @@ async function addItem(page, text) {
 async function addStarterChecklist(page) {
   await openQueue(page, 'Packing')
   await clickButton(page, 'Use starter checklist')
+  await page.getByTestId('drag-handle').first().waitFor()
 }
 
 async function dragRow(page, fromIndex, toIndex) {

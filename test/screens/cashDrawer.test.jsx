@@ -3,10 +3,10 @@ import { recordCashMovement } from '../../src/database/cashMovementRepository'
 import { closeEvent } from '../../src/database/eventRepository'
 import { createOpenEvent, createSale } from '../factories'
 import { openTab, press, renderEventTab } from '../renderApp'
-import { installFakeClock } from '../sellActions'
+import { setUpSellTests } from '../sellActions'
 import { getDrawerPieces, renderCashTab, sellForTwenty } from './cashActions'
 
-installFakeClock()
+setUpSellTests()
 
 test('the drawer holds the float plus the tender less the change', async () => {
   await renderCashTab({ seed: sellForTwenty })

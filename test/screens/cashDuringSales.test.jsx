@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native'
 import { getRemainingQty } from '../factories'
 import { openTab, press } from '../renderApp'
-import { installFakeClock, pressInTurn, PRINT_CHIP } from '../sellActions'
+import { setUpSellTests, pressInTurn, PRINT_CHIP } from '../sellActions'
 import { enterCounts, getDrawerPieces, renderCashTab } from './cashActions'
 
-installFakeClock()
+setUpSellTests()
 
 /** Counts the 5s and the 1s, sells for a 20 with 2 × 5 in change, then counts the 20. */
 async function sellDuringRecount() {

@@ -3,10 +3,10 @@ import { getDrawerCounts } from '../../src/database/drawerRepository'
 import { closeEvent } from '../../src/database/eventRepository'
 import { createEvent, createTestDatabase, createVariant, failNextWrite } from '../factories'
 import { press, renderEventTab } from '../renderApp'
-import { installFakeClock } from '../sellActions'
+import { setUpSellTests } from '../sellActions'
 import { enterCounts, getDrawerPieces, SAVE_ERROR } from './cashActions'
 
-installFakeClock()
+setUpSellTests()
 
 async function renderFloatForm({ hasStock = true } = {}) {
   const database = await createTestDatabase()

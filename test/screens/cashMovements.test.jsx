@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native'
 import { listExpenses } from '../../src/database/expenseRepository'
 import { failNextWrite } from '../factories'
 import { enterText, press } from '../renderApp'
-import { installFakeClock } from '../sellActions'
+import { setUpSellTests } from '../sellActions'
 import { enterCounts, getDrawerPieces, renderCashTab, SAVE_ERROR, saveRecount } from './cashActions'
 
-installFakeClock()
+setUpSellTests()
 
 /** Enters a 7.00 lunch: two 5s out and three 1s back. */
 async function enterLunch() {

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native'
 import { failNextWrite } from '../factories'
 import { openTab, press } from '../renderApp'
-import { installFakeClock } from '../sellActions'
+import { setUpSellTests } from '../sellActions'
 import { enterCounts, getDrawerPieces, renderCashTab, SAVE_ERROR, saveRecount } from './cashActions'
 
-installFakeClock()
+setUpSellTests()
 
 async function startRecount(countsByLabel) {
   const context = await renderCashTab()

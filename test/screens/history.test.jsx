@@ -3,7 +3,7 @@ import { closeEvent } from '../../src/database/eventRepository'
 import { recordSale } from '../../src/database/saleRepository'
 import { buildSale, createSale, failNextWrite, getRemainingQty } from '../factories'
 import { press } from '../renderApp'
-import { installFakeClock } from '../sellActions'
+import { setUpSellTests } from '../sellActions'
 import { setTimeZone } from '../setTimeZone'
 import {
   enterCounts,
@@ -14,7 +14,7 @@ import {
   sellForTwenty,
 } from './cashActions'
 
-installFakeClock()
+setUpSellTests()
 
 const SALE_ROW = /^A5 Print, \$/
 

@@ -1,29 +1,55 @@
 // Reads an event's state from the app, and computes the state that the model expects.
 import { selectCashMovements } from '../../src/database/cashMovementRepository'
-import { listFloatCounts } from '../../src/database/drawerRepository'
-import { listEvents } from '../../src/database/eventRepository'
 import { listQueueItems } from '../../src/database/queueRepository'
+import { getEventFigures } from '../../src/database/reportRepository'
 import { listSales } from '../../src/database/saleRepository'
 import { getSellData } from '../../src/database/sellDataRepository'
-import { listVariants } from '../../src/database/variantRepository'
-import { getValue, sumValues } from './modelPieces'
+import { buildDayFigures } from '../../src/domain/eventFigures'
+import { getExpectedFigures, getExpectedTotals, sumByKey } from './expectedFigures'
+import { getValue } from './modelPieces'
+
+async function readFigures(database, eventId) {
+  const figures = await getEventFigures(database, eventId)
+  const days = figures.dates.map((localDate) => buildDayFigures(figures, localDate))
+  const getRevenue = (group) => group.revenue
+  return {
+    ...figures,
+    // Rounding a small loss gives -0, which is shown as 0.
+    netPerHour: figures.netPerHour + 0,
+    drawerTotal: figures.drawer?.expectedTotal ?? 0,
+    lastDifference: figures.drawer?.lastCount.difference,
+    differenceTotal: figures.drawer?.differenceTotal ?? 0,
+    revenueByHour: sumByKey(figures.hourlySales, (group) => group.hour, getRevenue),
+    revenueByDate: sumByKey(days, (day) => day.localDate, getRevenue),
+    revenueByLabel: sumByKey(
+      figures.paymentTotals,
+      (group) => group.label,
+      (group) => group.amount,
+    ),
+    revenueByVariant: sumByKey(figures.items, (item) => item.variantId, getRevenue),
+  }
+}
+
+/** Returns the lists in which the app creates some ids, each in order of creation. */
+export async function readStoredLists(database, eventId) {
+  const expensesSql = 'SELECT * FROM expenses WHERE eventId = ? ORDER BY rowid'
+  return {
+    queueItems: await listQueueItems(database, eventId),
+    movements: await database.read((connection) => selectCashMovements(connection, eventId)),
+    expenses: await database.read((connection) => connection.getAllAsync(expensesSql, [eventId])),
+  }
+}
 
 export async function readStoredState(database, eventId) {
-  const events = await listEvents(database)
+  const figures = await readFigures(database, eventId)
   return {
-    event: events.find((event) => event.id === eventId),
-    variants: await listVariants(database, eventId),
+    figures,
+    event: figures.event,
+    variants: figures.variants,
+    counts: figures.drawer?.floatCounts ?? [],
     sellData: await getSellData(database, eventId),
-    counts: await listFloatCounts(database, eventId),
     sales: (await listSales(database, eventId)).reverse(),
-    queueItems: await listQueueItems(database, eventId),
-    ...(await database.read(async (connection) => ({
-      movements: await selectCashMovements(connection, eventId),
-      expenses: await connection.getAllAsync(
-        'SELECT * FROM expenses WHERE eventId = ? ORDER BY rowid',
-        [eventId],
-      ),
-    }))),
+    ...(await readStoredLists(database, eventId)),
   }
 }
 
@@ -50,16 +76,12 @@ function getStatus(model) {
 export function getExpectedState(model) {
   const sales = model.sales.filter((sale) => !sale.voidKind)
   const totals = sales.map((sale) => sale.total)
-  const revenue = sumValues(totals)
-  const costOfGoods = sumValues(sales.flatMap((sale) => sale.lines).map((line) => line.cost))
-  const expenseTotal = sumValues(model.expenses.map((expense) => expense.amount))
-  const net = revenue - costOfGoods - expenseTotal
   const visibleVariants = model.variants.filter((variant) => !variant.isHidden)
   const prices = visibleVariants.map((variant) => variant.price)
-  const status = getStatus(model)
 
   return {
-    event: { status, saleCount: sales.length, revenue, costOfGoods, expenseTotal, net },
+    event: { status: getStatus(model), ...getExpectedTotals(model) },
+    figures: getExpectedFigures(model),
     variants: model.variants,
     sellData: {
       variants: visibleVariants,

@@ -1,21 +1,25 @@
 // Random operations run on a database file and on EventModel, which must agree after each one.
 // MODEL_OPERATION_COUNT sets the operations per platform, and MODEL_SEED the first seed.
+// MODEL_CHECK_INTERVAL=10 compares the whole state after every tenth only, to shorten a long run.
 import * as fc from 'fast-check'
+import { restoreBackup } from '../../src/database/backupRestore'
 import { saveFloatCount } from '../../src/database/drawerRepository'
 import { closeEvent, reopenEvent } from '../../src/database/eventRepository'
-import { updateSellDataAfterSale } from '../../src/database/sellDataRepository'
+import { getSellData, updateSellDataAfterSale } from '../../src/database/sellDataRepository'
 import { RuleError } from '../../src/domain/RuleError'
 import { createTestConnection } from '../createTestConnection'
 import { createEvent, createTestDatabase, createVariant } from '../factories'
 import { withDatabasePath } from '../withDatabasePath'
 import { CASH_OPERATIONS } from './cashOperations'
 import { EventModel, ModelRefusal } from './EventModel'
-import { getExpectedState, readStoredState } from './eventState'
+import { getExpectedState, readStoredLists, readStoredState } from './eventState'
 import { DENOMINATIONS } from './modelPieces'
 import { STOCK_OPERATIONS } from './stockOperations'
+import { createParsedBackup } from './writeFixture'
 
 const OPERATION_COUNT = Number(process.env.MODEL_OPERATION_COUNT ?? 1000)
 const FIRST_SEED = Number(process.env.MODEL_SEED ?? 1)
+const CHECK_INTERVAL = Number(process.env.MODEL_CHECK_INTERVAL ?? 1)
 const TIMEOUT_MS = 120_000 + OPERATION_COUNT * 200
 const MAX_SEQUENCE_LENGTH = 200
 const MINUTE_MS = 60_000
@@ -47,6 +51,14 @@ const OPERATIONS = {
       applyStep(
         () => Object.assign(model, { isClosed: false }),
         (database) => reopenEvent(database, model.id),
+      ),
+  },
+  backUpAndRestore: {
+    weight: 1,
+    run: ({ applyStep }) =>
+      applyStep(
+        () => {},
+        async (database) => restoreBackup(database, await createParsedBackup(database)),
       ),
   },
   restart: { weight: 2, run: ({ restartApp }) => restartApp() },
@@ -91,28 +103,34 @@ async function getOutcome(step, RefusalError) {
 
 async function runSteps(steps, filePath, platform) {
   const now = new Date(2027, 0, 9, 12)
-  const storedStates = new Map()
   const connect = () => createTestConnection(filePath, { platform })
   const startApp = () => createTestDatabase({ connection: connect(), getNow: () => now })
   let database = await startApp()
 
   async function expectAgreement(model) {
-    storedStates.set(model, await readStoredState(database, model.id))
-    expect(storedStates.get(model)).toMatchObject(getExpectedState(model))
+    const storedState = await readStoredState(database, model.id)
+    expect(storedState).toMatchObject(getExpectedState(model))
+    return storedState
   }
 
-  async function applyStep(model, updateModel, write) {
-    const { sellData } = storedStates.get(model)
+  async function applyStep(updateModel, write) {
+    const outcome = await getOutcome(() => write(database), RuleError)
+    expect(outcome).toBe(await getOutcome(updateModel, ModelRefusal))
+    return outcome
+  }
+
+  /** Also compares the whole state, and Sell's partial reload with a full one. */
+  async function applyCheckedStep(model, updateModel, write) {
+    const sellData = await getSellData(database, model.id)
     let soldVariantIds
     const unsubscribe = database.subscribe((change) => ({ soldVariantIds } = change))
-    const outcome = await getOutcome(() => write(database), RuleError)
+    const outcome = await applyStep(updateModel, write)
     unsubscribe()
 
-    expect(outcome).toBe(await getOutcome(updateModel, ModelRefusal))
-    await expectAgreement(model)
+    const storedState = await expectAgreement(model)
     if (soldVariantIds) {
       const updatedSellData = await updateSellDataAfterSale(database, sellData, soldVariantIds)
-      expect(updatedSellData).toEqual(storedStates.get(model).sellData)
+      expect(updatedSellData).toEqual(storedState.sellData)
     }
     return outcome
   }
@@ -129,16 +147,16 @@ async function runSteps(steps, filePath, platform) {
       for (const model of models) await expectAgreement(model)
     }
 
-    await restartApp()
     for (const [stepIndex, { name, eventIndex, input }] of steps.entries()) {
       const model = models[eventIndex]
+      const isChecked = (stepIndex + 1) % CHECK_INTERVAL === 0
       const context = {
         model,
         now,
         restartApp,
         id: `step-${stepIndex}`,
-        getStoredState: () => storedStates.get(model),
-        applyStep: (updateModel, write) => applyStep(model, updateModel, write),
+        readLists: () => readStoredLists(database, model.id),
+        applyStep: isChecked ? (...step) => applyCheckedStep(model, ...step) : applyStep,
       }
       await OPERATIONS[name].run(context, input)
     }

@@ -2,6 +2,21 @@
 import * as fc from 'fast-check'
 import { DENOMINATIONS, buildPieces, getValue, movePieces, pickPieces } from './modelPieces'
 
+// A repeated kind is more likely: the rules that it reaches need a rare drawer or a later refund.
+const PAYMENT_KINDS = [
+  'bills',
+  'exact',
+  'pieces',
+  'surplus',
+  'surplus',
+  'tip',
+  'tip',
+  'manual',
+  'miscount',
+  'card',
+  'split',
+]
+
 export const indexArbitrary = fc.nat(999)
 export const qtyArbitrary = fc.integer({ min: 1, max: 4 })
 export const amountArbitrary = fc.nat(80).map((quarterCount) => quarterCount * 25)
@@ -15,7 +30,7 @@ export function createPiecesArbitrary(maxCount) {
 }
 
 export const paymentArbitrary = fc.record({
-  kind: fc.constantFrom('bills', 'exact', 'pieces', 'tip', 'manual', 'miscount', 'card', 'split'),
+  kind: fc.constantFrom(...PAYMENT_KINDS),
   bill: fc.constantFrom(2000, 1000, 500),
   pieces: createPiecesArbitrary(2),
   paymentLabel: fc.constantFrom('Card', 'Venmo'),
@@ -44,6 +59,7 @@ export function buildPayment({ kind, bill, pieces, paymentLabel }, total) {
     bills: { tenderedCounts: bills },
     exact: { tenderedCounts: pickPieces(total) },
     pieces: { tenderedCounts: pieces },
+    surplus: { tenderedCounts: movePieces(pickPieces(total), pieces, {}) },
     tip: { tenderedCounts: bills, keepsChange: true },
     manual: { tenderedCounts: bills, changeCounts },
     miscount: { tenderedCounts: bills, changeCounts: movePieces(changeCounts, pieces, {}) },

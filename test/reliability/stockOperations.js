@@ -24,11 +24,11 @@ function createItemOperation(listName, { weight, inputs, updateModel, write }) {
   return {
     weight,
     inputs: { index: indexArbitrary, ...inputs },
-    async run({ model, id, getStoredState, applyStep }, { index, ...input }) {
+    async run({ model, id, readLists, applyStep }, { index, ...input }) {
       const item = selectItem(model[listName], index)
       if (!item) return
-      // The app creates the ids of suggested items, so those are matched by position.
-      const itemId = item.id ?? selectItem(getStoredState()[listName], index).id
+      // The app creates the ids of suggested items and drawer expenses, so those match by index.
+      const itemId = item.id ?? selectItem((await readLists())[listName], index).id
       await applyStep(
         () => updateModel({ model, item, id }, input),
         (database) => write(database, { eventId: model.id, item, itemId, id }, input),

@@ -15,11 +15,13 @@ function listShownPhotos() {
   return images.map((image) => image.props.source.uri.replace('data:image/jpeg;base64,', ''))
 }
 
-async function editPrint(pickPhoto, variant) {
-  const seed = await createOpenEvent({ variant })
+// An event in planning opens on Stock, so no photo of the Sell tab is mounted.
+async function editPrint(pickPhoto, variantFields) {
+  const seed = await createEmptyEvent()
+  const variant = await createVariant(seed.database, seed.eventId, variantFields)
   await renderStock(seed, { photoPicker: { pickPhoto } })
   await press('Edit A5 Print')
-  return seed
+  return { ...seed, variant }
 }
 
 test('a picked product photo is saved and shown in Stock', async () => {

@@ -117,7 +117,7 @@ export const scenes = [
     sample: true,
     async run(page) {
       await clickButton(page, 'Year in numbers')
-      await clickButton(page, 'Export CSV')
+      await clickButton(page, /^Export \d+ as CSV$/)
     },
   },
 ]

@@ -11,14 +11,14 @@ import { useLayout } from '../../hooks/useLayout'
 export default function CountFrame({
   title,
   query,
-  totalCard,
+  summary,
   mutation,
   saveLabel,
   onSave,
   onCancel,
   children,
 }) {
-  // On a short screen a pinned total would leave no room for the grid above the keyboard.
+  // On a short screen a pinned summary would leave no room for the grid above the keyboard.
   const { isShort } = useLayout()
   const isLoaded = query.data !== undefined
   const footer = (
@@ -40,10 +40,10 @@ export default function CountFrame({
     <Screen
       title={title}
       isScrollable={isLoaded}
-      toolbar={isLoaded && !isShort && totalCard}
+      toolbar={isLoaded && !isShort && summary}
       footer={isLoaded && footer}
     >
-      {isLoaded && isShort && totalCard}
+      {isLoaded && isShort && summary}
       <QueryBoundary query={query}>{children}</QueryBoundary>
     </Screen>
   )

@@ -51,7 +51,7 @@ export default function OpeningFloatForm({ query }) {
       mutation={mutation}
       saveLabel="Count in"
       onSave={saveFloat}
-      totalCard={
+      summary={
         <TotalCard
           label="Opening float"
           amountText={money.formatMoney(sumCounts(counts))}

@@ -43,17 +43,16 @@ export default function RecountForm({ kind, title, query, onClose }) {
       saveLabel={`Save ${COUNT_TITLES[kind].toLowerCase()}`}
       onSave={recount.saveCount}
       onCancel={recount.cancelCount}
-      totalCard={
-        <TotalCard
-          label="Counted"
-          amountText={money.formatMoney(total)}
-          caption={`Expected ${money.formatAmount(expectedTotal)}`}
-          badge={hasPieces && <DifferenceBadge difference={total - expectedTotal} money={money} />}
-        />
-      }
-    >
-      {() => (
+      summary={
         <>
+          <TotalCard
+            label="Counted"
+            amountText={money.formatMoney(total)}
+            caption={`Expected ${money.formatAmount(expectedTotal)}`}
+            badge={
+              hasPieces && <DifferenceBadge difference={total - expectedTotal} money={money} />
+            }
+          />
           <Notice
             tone="warning"
             title="The drawer changed while you counted"
@@ -61,6 +60,11 @@ export default function RecountForm({ kind, title, query, onClose }) {
             actionLabel="Update my count"
             onAction={recount.applyChanges}
           />
+        </>
+      }
+    >
+      {() => (
+        <>
           <SectionHeader title={SECTION_TITLES[kind]} hint="Tap a number to type it" />
           <DenominationGrid
             counts={draft.counts}

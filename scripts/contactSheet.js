@@ -1,8 +1,9 @@
-// Composes a directory of screenshots into one labelled PNG.
+// Composes a directory of screenshots into labelled contact sheets.
 const fs = require('node:fs')
 const path = require('node:path')
 
 const MAX_SHEET_WIDTH = 2100
+const MAX_SHEET_HEIGHT = 1300
 const GAP = 16
 
 function buildFigureHtml(filePath) {
@@ -11,11 +12,8 @@ function buildFigureHtml(filePath) {
   return `<figure><figcaption>${caption}</figcaption><img src="${imageUrl}"></figure>`
 }
 
-/** Writes `${directory}.png` from the PNGs in directory, each imageWidth wide; returns its path. */
-async function writeContactSheet(page, { directory, imageWidth }) {
-  const filePaths = fs.readdirSync(directory).map((fileName) => path.join(directory, fileName))
-  const columnCount = Math.min(filePaths.length, Math.floor(MAX_SHEET_WIDTH / (imageWidth + GAP)))
-  await page.setContent(`
+function buildSheetHtml(filePaths, columnCount, imageWidth) {
+  return `
     <style>
       body { margin: 0 }
       main {
@@ -26,10 +24,23 @@ async function writeContactSheet(page, { directory, imageWidth }) {
       figure { margin: 0 }
       img { display: block; width: 100% }
     </style>
-    <main>${filePaths.map(buildFigureHtml).join('')}</main>`)
-  const sheetPath = `${directory}.png`
-  await page.locator('main').screenshot({ path: sheetPath })
-  return sheetPath
+    <main>${filePaths.map(buildFigureHtml).join('')}</main>`
 }
 
-module.exports = { writeContactSheet }
+/** Adds sheet-1.png, sheet-2.png… to a directory of PNGs of imageSize, and returns their paths. */
+async function writeContactSheets(page, { directory, imageSize: { width, height } }) {
+  const filePaths = fs.readdirSync(directory).map((fileName) => path.join(directory, fileName))
+  const columnCount = Math.min(filePaths.length, Math.floor(MAX_SHEET_WIDTH / (width + GAP)))
+  const imagesPerSheet = columnCount * Math.floor(MAX_SHEET_HEIGHT / (height + GAP))
+  const sheetPaths = []
+  for (let start = 0; start < filePaths.length; start += imagesPerSheet) {
+    const sheetPath = path.join(directory, `sheet-${sheetPaths.length + 1}.png`)
+    const sheetFilePaths = filePaths.slice(start, start + imagesPerSheet)
+    await page.setContent(buildSheetHtml(sheetFilePaths, columnCount, width))
+    await page.locator('main').screenshot({ path: sheetPath })
+    sheetPaths.push(sheetPath)
+  }
+  return sheetPaths
+}
+
+module.exports = { writeContactSheets }

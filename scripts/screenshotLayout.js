@@ -9,9 +9,10 @@ const SIZES = {
   small: { width: 320, height: 568 },
   phone: { width: 390, height: 844 },
   tablet: { width: 1024, height: 768 },
+  landscape: { width: 844, height: 390 },
+  largeText: { width: 390, height: 844, textScale: 1.5 },
 }
 
-/** The contact sheet of the same screenshots has this path with `.png` appended. */
 function getScreenshotDirectory({ area, theme, size }) {
   return path.join(OUTPUT_DIRECTORY, `${area}-${size}-${theme}`)
 }

@@ -5,7 +5,7 @@ const path = require('node:path')
 const { parseArgs } = require('node:util')
 const { chromium } = require('@playwright/test')
 const { getLaunchOptions } = require('./chromium')
-const { writeContactSheet } = require('./contactSheet')
+const { writeContactSheets } = require('./contactSheet')
 const { PROJECT_DIRECTORY } = require('./expoCli')
 const { getScreenshotDirectory, SIZES, THEMES } = require('./screenshotLayout')
 
@@ -63,7 +63,7 @@ function listSheets({ areas, themes, sizes }) {
     sizes.flatMap((size) =>
       themes.map((theme) => ({
         directory: getScreenshotDirectory({ area, theme, size }),
-        imageWidth: SIZES[size].width,
+        imageSize: SIZES[size],
       })),
     ),
   )
@@ -78,11 +78,11 @@ function captureScenes(selection, options) {
   return spawnSync(process.execPath, [cliPath, ...cliArguments], spawnOptions).status ?? 1
 }
 
-async function writeContactSheets(sheets) {
+async function composeSheets(sheets) {
   const browser = await chromium.launch(getLaunchOptions())
   try {
     const page = await browser.newPage()
-    for (const sheet of sheets) console.log(await writeContactSheet(page, sheet))
+    for (const sheet of sheets) console.log((await writeContactSheets(page, sheet)).join('\n'))
   } finally {
     await browser.close()
   }
@@ -97,12 +97,9 @@ async function takeScreenshots() {
   const selection = buildSelection(options)
   const sheets = listSheets(selection)
   // A stale image of a failed or removed scene must not appear on a new contact sheet.
-  for (const { directory } of sheets) {
-    fs.rmSync(directory, { recursive: true, force: true })
-    fs.rmSync(`${directory}.png`, { force: true })
-  }
+  for (const { directory } of sheets) fs.rmSync(directory, { recursive: true, force: true })
   process.exitCode = captureScenes(selection, options)
-  await writeContactSheets(sheets.filter(({ directory }) => fs.existsSync(directory)))
+  await composeSheets(sheets.filter(({ directory }) => fs.existsSync(directory)))
 }
 
 takeScreenshots().catch((error) => {

@@ -3,6 +3,7 @@ import fs from 'node:fs'
 import path from 'node:path'
 import { getScreenshotDirectory, SIZES } from '../../scripts/screenshotLayout'
 import { openPreview, test } from '../fixtures'
+import { simulateTextScale } from './simulateTextScale'
 
 const SCENES_DIRECTORY = path.join(__dirname, '..', 'scenes')
 const IDLE_DURATION_MS = 400
@@ -11,8 +12,7 @@ const IDLE_TIMEOUT_MS = 3000
 const selection = JSON.parse(process.env.SCREENSHOT_SELECTION ?? '{ "areas": [], "sizes": [] }')
 
 function loadScenes(area) {
-  const sceneModule = require(path.join(SCENES_DIRECTORY, `${area}.js`))
-  return sceneModule.scenes ?? sceneModule.default ?? sceneModule
+  return require(path.join(SCENES_DIRECTORY, `${area}.js`)).scenes
 }
 
 function isSceneSelected({ name }) {
@@ -38,7 +38,9 @@ async function waitUntilIdle(page) {
 }
 
 async function captureScene(page, { area, scene, size }) {
-  await page.setViewportSize(SIZES[size])
+  const { textScale, ...viewportSize } = SIZES[size]
+  await page.setViewportSize(viewportSize)
+  if (textScale) await simulateTextScale(page, textScale)
   await page.emulateMedia({ colorScheme: selection.themes[0] })
   await openPreview(page, { sample: scene.sample })
   await scene.run?.(page)

@@ -1,5 +1,5 @@
 // The Sell tab in each of its states.
-import { clickButton, openEventTab } from '../actions'
+import { clickButton, openEventTab, openTab } from '../actions'
 
 const PRINT = /^Moth Garden A5 Print/
 const STICKER = /^Sticker Frog Wizard/
@@ -36,6 +36,13 @@ function waitForText(text) {
   return (page) => page.getByText(text).waitFor()
 }
 
+async function openNewEvent(page) {
+  await clickButton(page, 'Create an event')
+  await page.getByRole('textbox').first().fill('Summer Print Market')
+  await clickButton(page, 'Save')
+  await openTab(page, 'Sell')
+}
+
 const SAVED = waitForText(/^(Sale saved|Practice, not saved)$/)
 const CART = [PRINT, STICKER, STICKER, STICKER]
 const SHORTFALL = [PRINT, ...typeTotal('9.90'), 'Pay with 20']
@@ -45,6 +52,7 @@ const PLANNING = { eventName: 'Spring Zine Fest' }
 const EXTREME = { sample: 'extreme' }
 
 export const scenes = [
+  { name: 'no-stock', sample: false, run: openNewEvent },
   createScene('empty-cart', []),
   createScene('cart', CART),
   createScene('result', [...SMALL_SALE, SAVED]),

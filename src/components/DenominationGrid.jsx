@@ -10,8 +10,6 @@ import BillTag from './BillTag'
 import Card from './Card'
 import Stepper from './Stepper'
 
-const MAX_NARROW_WIDTH = 359
-
 /**
  * counts is { [denomination]: count }. Each stepper is labelled "count of {denomination}".
  * getNote(denomination) returns { text, tone } for a line under the stepper.
@@ -25,7 +23,7 @@ export default function DenominationGrid({
   isDisabled = false,
   getNote,
 }) {
-  const isNarrow = useLayout().width <= MAX_NARROW_WIDTH
+  const { isNarrow } = useLayout()
   const sortedDenominations = [...denominations].sort((left, right) => right - left)
 
   return (

@@ -12,7 +12,7 @@ import { useSellLayout } from './useSellLayout'
 import { useVariantFilter } from './useVariantFilter'
 
 // Constant, and enough for a sale's ticket, so that no change in the dock moves a chip.
-const DOCK_CLEARANCE = 232
+const DOCK_CLEARANCE = 244
 const PICTURE_HEIGHTS = { short: 44, regular: 54, tablet: 96 }
 
 function getPictureHeight(variants, { isWide, isShort }) {

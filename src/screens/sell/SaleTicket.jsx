@@ -32,14 +32,27 @@ export default function SaleTicket({ tone, heading, amountText, suffix, detail, 
     </>
   )
   return (
-    <Ticket tone={tone} head={head} headStyle={styles.head} bodyStyle={styles.body} style={style}>
+    <Ticket
+      tone={tone}
+      head={head}
+      headStyle={styles.head}
+      bodyStyle={styles.body}
+      style={[styles.ticket, style]}
+    >
       {children}
     </Ticket>
   )
 }
 
 const styles = StyleSheet.create({
-  head: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  // As high as the tender panel with a strip, so the strip never covers the chip that was just tapped.
+  ticket: { minHeight: 234 },
+  head: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
   amount: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },

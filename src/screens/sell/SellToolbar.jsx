@@ -9,12 +9,11 @@ import { SPACING } from '../../constants/theme'
 import { useLayout } from '../../hooks/useLayout'
 import ChangeBanner from './ChangeBanner'
 
-const MAX_NARROW_WIDTH = 359
-
 /** filter is the result of useVariantFilter. */
 export default function SellToolbar({ filter, isRehearsal, onRehearsalChange, style }) {
   const navigation = useNavigation()
-  const isNarrow = useLayout().width <= MAX_NARROW_WIDTH
+  const { isNarrow } = useLayout()
+  const hasRoomForHistory = !isNarrow || filter.query === ''
   const categoryOptions = filter.categories.map((name) => ({ value: name, label: name }))
 
   return (
@@ -28,12 +27,14 @@ export default function SellToolbar({ filter, isRehearsal, onRehearsalChange, st
           onChangeText={filter.setQuery}
           style={styles.search}
         />
-        <IconButton
-          variant="outline"
-          icon="clock"
-          label="Sales history"
-          onPress={() => navigation.navigate('SalesHistory')}
-        />
+        {hasRoomForHistory && (
+          <IconButton
+            variant="outline"
+            icon="clock"
+            label="Sales history"
+            onPress={() => navigation.navigate('SalesHistory')}
+          />
+        )}
         <Toggle label="Rehearsal" tone="violet" value={isRehearsal} onChange={onRehearsalChange} />
       </View>
       {categoryOptions.length > 0 && (

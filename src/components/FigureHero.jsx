@@ -11,7 +11,6 @@ export default function FigureHero({ label, note, value, tone, caption, children
   const Container = props.onPress ? PressableScale : View
   return (
     <Container accessible aria-label={[label, value, note, caption].join(', ')} {...props}>
-      {' '}
       <HeroCard style={styles.card}>
         <View style={styles.header}>
           <AppText variant="overline" tone="secondary">

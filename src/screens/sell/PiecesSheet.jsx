@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import AppText from '../../components/AppText'
 import Button from '../../components/Button'
 import DenominationGrid from '../../components/DenominationGrid'
+import MissingCoinNotice from '../../components/MissingCoinNotice'
 import Notice from '../../components/Notice'
 import SegmentedControl from '../../components/SegmentedControl'
 import Sheet from '../../components/Sheet'
@@ -16,7 +17,6 @@ import { describeWriteError } from '../../domain/RuleError'
 import { resolvePaymentDraft } from '../../domain/tender'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useRegister } from './CheckoutContext'
-import MissingCoinNotice from './MissingCoinNotice'
 
 function describeDraft({ payment, owedAmount, changeDue, unmatchedChange, errorMessage }, money) {
   const { formatAmount } = money
@@ -44,7 +44,7 @@ export default function PiecesSheet({
   onClose,
 }) {
   const { money } = useEvent()
-  const { denominations } = useRegister()
+  const { denominations, recorder } = useRegister()
   const [side, setSide] = useState(initialSide)
   const [input, setInput] = useState(initialPayment)
   const [writeErrorMessage, setWriteErrorMessage] = useState(null)
@@ -116,7 +116,13 @@ export default function PiecesSheet({
           />
         ) : (
           <>
-            {!errorMessage && <MissingCoinNotice changeDue={changeDue} />}
+            {!errorMessage && (
+              <MissingCoinNotice
+                amount={changeDue}
+                denominations={denominations}
+                onAddCoin={recorder.addCoin}
+              />
+            )}
             <DenominationGrid
               {...gridProps}
               counts={payment.changeCounts}

@@ -1,9 +1,10 @@
 // A modal layer with a scrim at the app root. It is hidden while its screen is not focused.
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native'
-import { useContext, useEffect, useEffectEvent, useLayoutEffect, useSyncExternalStore } from 'react'
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native'
+import { useContext, useLayoutEffect, useSyncExternalStore } from 'react'
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native'
 
 import { ForwardedProvider, Portal } from '../context/OverlayContext'
+import { useAndroidBackButton } from '../hooks/useAndroidBackButton'
 import { useStyles } from '../hooks/useStyles'
 import KeyboardAvoider from './KeyboardAvoider'
 
@@ -36,16 +37,7 @@ function ModalLayer({ onClose, children }) {
     Keyboard.dismiss()
   }, [])
 
-  // BackHandler calls the newest listener first, so subscribing once keeps the stacking order.
-  const handleBackPress = useEffectEvent(() => {
-    onClose()
-    return true
-  })
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress())
-    return () => subscription.remove()
-  }, [])
+  useAndroidBackButton(onClose)
 
   return (
     <Portal>

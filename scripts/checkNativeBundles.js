@@ -11,7 +11,8 @@ const PLATFORMS = ['ios', 'android']
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'output', 'native')
 
 function exportBundles() {
-  const cliArguments = ['export', '--output-dir', OUTPUT_DIRECTORY]
+  // Release builds of both platforms move Hermes's debug tables into a source map, so this does too.
+  const cliArguments = ['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY]
   for (const platform of PLATFORMS) cliArguments.push('--platform', platform)
   if (process.platform === 'linux' && process.arch !== 'x64') {
     console.warn(`hermesc has no Linux ${process.arch} build: measuring JavaScript, not bytecode`)

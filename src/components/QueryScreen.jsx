@@ -1,6 +1,6 @@
 // Shows a header over the loading and error states of a screen that renders its own frame.
-import QueryBoundary from '../../components/QueryBoundary'
-import Screen from '../../components/Screen'
+import QueryBoundary from './QueryBoundary'
+import Screen from './Screen'
 
 /** children is (data) => node. Omit title inside a tab. */
 export default function QueryScreen({ title, query, children }) {

@@ -3,7 +3,7 @@ import { groupBy } from '../domain/collections'
 import { RuleError } from '../domain/RuleError'
 import { hasUniqueValues, parseOrThrow } from '../domain/schemas/fields'
 import { productSchema, variantSchema } from '../domain/schemas/stock'
-import { getNameKey } from '../domain/stock'
+import { getInheritedDealId, getNameKey } from '../domain/stock'
 import { deleteEmptyDeals } from './dealRepository'
 import { requireEditableEvent, requireEditableRecord } from './eventGuards'
 import { deleteUnusedPhotos, storePhoto } from './photoRepository'
@@ -69,14 +69,16 @@ async function replaceVariants(database, connection, productId, inputs) {
     if (!hasUniqueValues(labelKeys)) {
       throw new RuleError('Another variant has this name', `variants.${sortOrder}.label`)
     }
-    await saveRecord(connection, 'variants', id, { ...fields, sortOrder }, { productId })
+    const dealId = getInheritedDealId(storedVariants, fields.price)
+    await saveRecord(connection, 'variants', id, { ...fields, sortOrder }, { productId, dealId })
   }
 }
 
 /**
  * Creates the product, or updates the one with input.id. input.variants is the whole list: a stored
  * variant that it omits is deleted. A field that a stored product or variant omits keeps its value.
- * The product and each variant may carry newPhoto. Returns the id.
+ * A new variant joins the deal that getInheritedDealId gives. The product and each variant may carry
+ * newPhoto. Returns the id.
  */
 export function saveProduct(database, eventId, { id = database.createId(), variants, ...input }) {
   return database.write(async (connection) => {

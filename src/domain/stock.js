@@ -56,3 +56,17 @@ export function filterVariants(variants, query) {
 export function describeDealTiers(tiers, money) {
   return tiers.map(({ qty, price }) => `${qty} for ${money.formatAmount(price)}`).join(', ')
 }
+
+/** Returns the id of the deal that holds all of variants, or null when there is none. */
+export function getSharedDealId(variants) {
+  const dealIds = new Set(variants.map((variant) => variant.dealId))
+  return dealIds.size === 1 ? [...dealIds][0] : null
+}
+
+/**
+ * Returns the id of the deal that a product's new variant joins, or null: the deal shared by the
+ * storedVariants of that price. A variant of another price joins none, as the deal could undersell it.
+ */
+export function getInheritedDealId(storedVariants, price) {
+  return getSharedDealId(storedVariants.filter((variant) => variant.price === price))
+}

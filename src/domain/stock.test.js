@@ -1,5 +1,11 @@
 import { createMoneyFormat } from './moneyFormat'
-import { describeDealTiers, filterVariants, getNameKey, getVariantName } from './stock'
+import {
+  describeDealTiers,
+  filterVariants,
+  getInheritedDealId,
+  getNameKey,
+  getVariantName,
+} from './stock'
 
 test('a variant name does not repeat the product name', () => {
   expect(getVariantName({ productName: 'Zine', label: 'Zine' })).toBe('Zine')
@@ -35,4 +41,19 @@ test('deal tiers are described in order', () => {
   ]
 
   expect(describeDealTiers(tiers, money)).toBe('3 for 10.00, 5 for 15.00')
+})
+
+test.each([
+  ['the price of variants that share a deal', 400, 'stickers'],
+  ['the price of variants that are only partly in a deal', 1000, null],
+  ['a new price', 2500, null],
+])('the deal inherited at %s (%i) is %s', (_, price, expectedDealId) => {
+  const storedVariants = [
+    { price: 400, dealId: 'stickers' },
+    { price: 400, dealId: 'stickers' },
+    { price: 1000, dealId: 'prints' },
+    { price: 1000, dealId: null },
+  ]
+
+  expect(getInheritedDealId(storedVariants, price)).toBe(expectedDealId)
 })

@@ -32,12 +32,19 @@ export function normalizeText(text) {
   return foldCharacters(text).replace(/\s+/g, ' ').trim()
 }
 
-/** Writes an integer with thousands separators: 1,200. */
+/** Writes an integer with thousands separators and a true minus sign: 1,200 or −3. */
 export function formatInteger(integer) {
-  return String(integer).replace(/\B(?=(\d{3})+$)/g, ',')
+  return String(integer)
+    .replace(/\B(?=(\d{3})+$)/g, ',')
+    .replace('-', '−')
 }
 
 /** Writes a count with its noun: "1 item", "1,200 items". */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`
+}
+
+/** Joins the truthy details with a middle dot: "Prints · 57% sold". */
+export function joinDetails(details) {
+  return details.filter(Boolean).join(' · ')
 }

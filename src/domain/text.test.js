@@ -1,4 +1,4 @@
-import { formatCount, normalizeText } from './text'
+import { formatCount, formatInteger, normalizeText } from './text'
 
 test.each([
   ['  Moth   GARDEN ', 'moth garden'],
@@ -17,4 +17,8 @@ test.each([
   [[2, 'copy', 'copies'], '2 copies'],
 ])('the count %j reads %s', (parameters, expected) => {
   expect(formatCount(...parameters)).toBe(expected)
+})
+
+test('a negative integer has a true minus sign', () => {
+  expect(formatInteger(-1200)).toBe('−1,200')
 })

@@ -135,12 +135,33 @@ test('a tier of a stored deal can be replaced', async () => {
   ])
 })
 
-test('the product form says that a new variant is outside the deal', async () => {
-  await renderStock(await createStickerEvent({ hasDeal: true }))
-  await press('Edit Sticker')
-  await press('Add a variant')
+describe('a new variant of a product in a deal', () => {
+  async function fillNewVariant(price) {
+    await renderStock(await createStickerEvent({ hasDeal: true }))
+    await press('Edit Sticker')
+    await press('Add a variant')
+    await fillFields({ 'Variant name': 'Toad', Price: price, 'Opening quantity': '5' })
+  }
 
-  expect(screen.getByText(/A new variant is not in “3 for 10.00”/)).toBeOnTheScreen()
+  test.each([
+    ['4', /^Joins “3 for 10.00”/],
+    ['9', /^Joins no deal/],
+  ])('at %s is told whether it joins', async (price, expectedText) => {
+    await fillNewVariant(price)
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen()
+  })
+
+  test.each([
+    ['joins at the same price', '4', 'Sticker: Frog, Cat, Toad'],
+    ['stays out at another price', '9', 'Sticker: Frog, Cat'],
+  ])('%s', async (_, price, expectedText) => {
+    await fillNewVariant(price)
+    await press('Save')
+    await press(/^Deals/)
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen()
+  })
 })
 
 test('a deal is deleted after confirmation', async () => {

@@ -3,6 +3,7 @@ import plates from '../../assets/guide/plates.json'
 import { LINKED_PLATE_IDS } from '../../src/constants/guide'
 import { listEvents } from '../../src/database/eventRepository'
 import { addStock } from '../../src/database/variantRepository'
+import { recordWriteOff } from '../../src/database/writeOffRepository'
 import { createOpenEvent, createSale, failNextWrite } from '../factories'
 import { enterText, flushUpdates, press } from '../renderApp'
 import {
@@ -40,6 +41,12 @@ async function createSoldEvent() {
 async function createStickerEvent(labels = ['Frog', 'Cat']) {
   const seed = await createOpenEvent()
   return { ...seed, stickers: await createProduct(seed, 'Sticker', labels) }
+}
+
+async function createEventWithWriteOff() {
+  const seed = await createStickerEvent()
+  await recordWriteOff(seed.database, { variantId: seed.stickers[0].id, qty: 2, reason: 'lost' })
+  return seed
 }
 
 async function readStickers(seed) {
@@ -228,6 +235,28 @@ describe('variants', () => {
     expect(await readStickers(seed)).toMatchObject([{ id: seed.stickers[1].id, label: 'Cat' }])
   })
 
+  test('removing a variant with write-offs says that they are deleted too', async () => {
+    await editProduct(await createEventWithWriteOff(), 'Sticker')
+    await press(/^Frog,/)
+    await press('Remove Frog')
+
+    expect(screen.getByText(/^Its write-offs \(2 items\) are deleted too/)).toBeOnTheScreen()
+  })
+
+  test.each([
+    ['Remove', ['Cat']],
+    ['Cancel', ['Frog', 'Cat']],
+  ])('%s on the write-off question leaves %j', async (buttonName, expectedLabels) => {
+    const seed = await createEventWithWriteOff()
+    await editProduct(seed, 'Sticker')
+    await press(/^Frog,/)
+    await press('Remove Frog')
+    await press(buttonName)
+    await press('Save')
+
+    expect((await readStickers(seed)).map(({ label }) => label)).toEqual(expectedLabels)
+  })
+
   test('a variant with sales is hidden instead of removed', async () => {
     const seed = await createStickerEvent()
     await createSale(seed.database, { variant: seed.stickers[0] })
@@ -294,6 +323,13 @@ describe('stored product', () => {
     await press('Delete')
 
     expect(screen.getByText('No products yet')).toBeOnTheScreen()
+  })
+
+  test('deleting a product with write-offs says that they are deleted too', async () => {
+    await editProduct(await createEventWithWriteOff(), 'Sticker')
+    await press('Delete product')
+
+    expect(screen.getByText(/^Its write-offs \(2 items\) are deleted too/)).toBeOnTheScreen()
   })
 
   test('a product with sales is hidden instead of deleted', async () => {

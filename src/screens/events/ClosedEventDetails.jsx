@@ -24,7 +24,7 @@ export default function ClosedEventDetails() {
 
   return (
     <>
-      <Notice icon="lock" message="This event is closed. To change it, reopen it from Report." />
+      <Notice icon="lock" message="This event is closed. Reopen it from Report to make changes." />
       <Card style={styles.card}>
         {fields.map(([label, value]) => (
           <View key={label} accessible>

@@ -1,6 +1,6 @@
 // Edits or deletes the current event. A closed event is shown read-only.
 import Divider from '../../components/Divider'
-import QueryBoundary from '../../components/QueryBoundary'
+import QueryScreen from '../../components/QueryScreen'
 import Screen from '../../components/Screen'
 import { useEvent } from '../../context/EventContext'
 import { listUsedDenominations } from '../../database/eventRepository'
@@ -24,23 +24,19 @@ export default function EditEventScreen({ navigation }) {
     )
   }
 
-  if (!query.data) {
-    return (
-      <Screen title={TITLE}>
-        <QueryBoundary query={query}>{() => null}</QueryBoundary>
-      </Screen>
-    )
-  }
-
   return (
-    <EventForm
-      title={TITLE}
-      event={event}
-      usedDenominations={query.data}
-      onSaved={() => navigation.goBack()}
-    >
-      <Divider />
-      <DeleteEventButton />
-    </EventForm>
+    <QueryScreen title={TITLE} query={query}>
+      {(usedDenominations) => (
+        <EventForm
+          title={TITLE}
+          event={event}
+          usedDenominations={usedDenominations}
+          onSaved={() => navigation.goBack()}
+        >
+          <Divider />
+          <DeleteEventButton />
+        </EventForm>
+      )}
+    </QueryScreen>
   )
 }

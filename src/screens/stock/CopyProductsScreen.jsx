@@ -1,12 +1,12 @@
 // Copies another event's products into this one.
 import EmptyState from '../../components/EmptyState'
+import QueryScreen from '../../components/QueryScreen'
 import Screen from '../../components/Screen'
 import { useEvent } from '../../context/EventContext'
 import { listEvents } from '../../database/eventRepository'
 import { listVariants } from '../../database/variantRepository'
 import { useQuery } from '../../hooks/useQuery'
 import CopyProductsForm from './copy/CopyProductsForm'
-import QueryScreen from './QueryScreen'
 
 const TITLE = 'Copy products'
 
@@ -18,6 +18,7 @@ async function loadCopyData(database, eventId) {
 
 export default function CopyProductsScreen({ navigation }) {
   const { event } = useEvent()
+  const query = useQuery(loadCopyData, event.id)
 
   function renderContent({ otherEvents, variants }) {
     if (otherEvents.length > 0)
@@ -37,7 +38,7 @@ export default function CopyProductsScreen({ navigation }) {
   }
 
   return (
-    <QueryScreen title={TITLE} query={useQuery(loadCopyData, event.id)}>
+    <QueryScreen title={TITLE} query={query}>
       {renderContent}
     </QueryScreen>
   )

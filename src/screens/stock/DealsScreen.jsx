@@ -6,7 +6,7 @@ import QueryBoundary from '../../components/QueryBoundary'
 import Screen from '../../components/Screen'
 import { useEvent } from '../../context/EventContext'
 import DealCard from './deals/DealCard'
-import { selectVariantsByIds } from './deals/dealText'
+import { filterVariantsByIds } from './deals/dealText'
 import { useStockQuery } from './useStockQuery'
 
 export default function DealsScreen({ navigation }) {
@@ -23,7 +23,7 @@ export default function DealsScreen({ navigation }) {
           title="No deals"
           message={
             isClosed
-              ? 'This event is closed. Reopen it to add a deal.'
+              ? 'This event is closed. Reopen it from Report to add a deal.'
               : 'Set a price for several, like three stickers for less. The cart finds the cheapest mix by itself.'
           }
           actionLabel={!isClosed && 'Add a deal'}
@@ -38,7 +38,7 @@ export default function DealsScreen({ navigation }) {
         renderItem={({ item: deal }) => (
           <DealCard
             tiers={deal.tiers}
-            variants={selectVariantsByIds(variants, deal.variantIds)}
+            variants={filterVariantsByIds(variants, deal.variantIds)}
             onPress={
               isClosed ? undefined : () => navigation.navigate('DealForm', { dealId: deal.id })
             }

@@ -22,7 +22,7 @@ export default function EmptyStock() {
         <EmptyState
           icons={ICONS}
           title="No products"
-          message="This event is closed. Reopen it to add stock."
+          message="This event is closed. Reopen it from Report to add stock."
         />
       </Screen>
     )

@@ -1,13 +1,14 @@
 // Adds or edits a product. Route params: productId, and variantId to open one of its variants.
+import QueryScreen from '../../components/QueryScreen'
 import ProductEditor from './productForm/ProductEditor'
-import QueryScreen from './QueryScreen'
 import { useStockQuery } from './useStockQuery'
 
 export default function ProductFormScreen({ route }) {
   const { productId, variantId } = route.params ?? {}
   const title = productId ? 'Edit product' : 'New product'
+  const query = useStockQuery()
   return (
-    <QueryScreen title={title} query={useStockQuery()}>
+    <QueryScreen title={title} query={query}>
       {({ products, deals }) => (
         <ProductEditor
           title={title}

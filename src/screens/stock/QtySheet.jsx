@@ -9,8 +9,8 @@ import { useSnackbar } from '../../context/SnackbarContext'
 import { positiveQtySchema } from '../../domain/schemas/fields'
 import { createNumberTextSchema } from '../../domain/schemas/formFields'
 import { getVariantName } from '../../domain/stock'
+import { formatInteger } from '../../domain/text'
 import { useRecordForm } from '../../hooks/useRecordForm'
-import { formatQty } from './stockText'
 
 const SCHEMA = z.object({ qty: createNumberTextSchema(positiveQtySchema) })
 
@@ -32,19 +32,19 @@ export default function QtySheet({
     save: (database, { qty }) => saveQty(database, qty).then(() => qty),
   })
 
-  function save() {
+  function submitQty() {
     return submit((qty) => {
       onClose()
-      showSnackbar({ message: describeResult(formatQty(qty)), tone: 'success' })
+      showSnackbar({ message: describeResult(formatInteger(qty)), tone: 'success' })
     })
   }
 
   return (
     <Sheet
       title={title}
-      subtitle={`${getVariantName(variant)} · ${formatQty(variant.remainingQty)} left`}
+      subtitle={`${getVariantName(variant)} · ${formatInteger(variant.remainingQty)} left`}
       onClose={onClose}
-      footer={<Button label={title} isPending={isSaving} onPress={save} />}
+      footer={<Button label={title} isPending={isSaving} onPress={submitQty} />}
     >
       <Notice tone="danger" message={errorMessage} />
       <FormNumberField

@@ -11,27 +11,25 @@ import Screen from '../../components/Screen'
 import SearchField from '../../components/SearchField'
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
+import { getSharedDealId } from '../../domain/stock'
 import { useLayout } from '../../hooks/useLayout'
 import ProductRow from './ProductRow'
 import { buildProductRows, getRowType } from './productRows'
 import StockMenu from './StockMenu'
 import StockSummary from './StockSummary'
-import { findProductDeal } from './stockText'
 import VariantActions from './VariantActions'
 import VariantRow from './VariantRow'
-
-const MIN_WIDTH_FOR_ADD_LABEL = 360
 
 export default function StockList({ stock }) {
   const navigation = useNavigation()
   const { isClosed } = useEvent()
-  const { width } = useLayout()
+  const { isNarrow } = useLayout()
   const listRef = useRef(null)
   const [searchText, setSearchText] = useState('')
   const [selection, setSelection] = useState(null)
   const rows = buildProductRows(stock, searchText)
   const selectedVariant = stock.variants.find((variant) => variant.id === selection?.variantId)
-  const AddButton = width >= MIN_WIDTH_FOR_ADD_LABEL ? Button : IconButton
+  const AddButton = isNarrow ? IconButton : Button
 
   function changeSearchText(text) {
     setSearchText(text)
@@ -42,9 +40,13 @@ export default function StockList({ stock }) {
     setSelection({ variantId, sheetName: 'menu' })
   }
 
+  function findProductDeal({ variants }) {
+    const dealId = getSharedDealId(variants)
+    return stock.deals.find(({ id }) => id === dealId)
+  }
+
   function renderRow({ item: { type, product, variant, hasThumbnail, isLast } }) {
-    if (type === 'product')
-      return <ProductRow product={product} deal={findProductDeal(product, stock.deals)} />
+    if (type === 'product') return <ProductRow product={product} deal={findProductDeal(product)} />
     return (
       <VariantRow
         variant={variant}

@@ -7,8 +7,9 @@ import Button from '../../components/Button'
 import Notice from '../../components/Notice'
 import { SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
+import { joinDetails } from '../../domain/text'
 import SetupSteps from './SetupSteps'
-import { describeStock, joinDetails } from './stockText'
+import { describeStock } from './stockText'
 
 export default function StockSummary({ stock }) {
   const navigation = useNavigation()
@@ -23,7 +24,7 @@ export default function StockSummary({ stock }) {
       {isClosed && (
         <Notice
           icon="lock"
-          message="This event is closed. Reopen it to change stock."
+          message="This event is closed. Reopen it from Report to change stock."
           style={styles.note}
         />
       )}

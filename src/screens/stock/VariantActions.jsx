@@ -4,9 +4,9 @@ import { useNavigation } from '@react-navigation/native'
 import MenuSheet from '../../components/MenuSheet'
 import { setVariantsHidden } from '../../database/variantRepository'
 import { getVariantName } from '../../domain/stock'
+import { formatInteger } from '../../domain/text'
 import { useAction } from '../../hooks/useMutation'
 import AddStockSheet from './AddStockSheet'
-import { formatQty } from './stockText'
 import WriteOffListSheet from './WriteOffListSheet'
 import WriteOffSheet from './WriteOffSheet'
 
@@ -37,7 +37,7 @@ export default function VariantActions({ variant, sheetName, onOpenSheet, onClos
     writtenOffQty > 0 && {
       icon: 'rotate-ccw',
       label: 'Past write-offs',
-      description: `${formatQty(writtenOffQty)} written off`,
+      description: `${formatInteger(writtenOffQty)} written off`,
       onPress: () => onOpenSheet('writeOffs'),
     },
     {
@@ -57,7 +57,7 @@ export default function VariantActions({ variant, sheetName, onOpenSheet, onClos
   return (
     <MenuSheet
       title={getVariantName(variant)}
-      subtitle={`${formatQty(remainingQty)} left`}
+      subtitle={`${formatInteger(remainingQty)} left`}
       items={items}
       onClose={onClose}
     />

@@ -11,7 +11,8 @@ import { SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
 import { calculateSellThrough } from '../../domain/metrics'
 import { getVariantName, isBelowThreshold } from '../../domain/stock'
-import { describeVariantFigures, formatQty } from './stockText'
+import { formatInteger } from '../../domain/text'
+import { describeVariantFigures } from './stockText'
 import Thumbnail from './Thumbnail'
 
 function getRemainingTone(variant) {
@@ -23,7 +24,7 @@ export default function VariantRow({ variant, hasThumbnail, isLast, onSelect }) 
   const { money, isClosed } = useEvent()
   const { id, label, productName, chipColor, photoId, productPhotoId, isHidden } = variant
   const price = money.formatAmount(variant.price)
-  const remainingText = formatQty(variant.remainingQty)
+  const remainingText = formatInteger(variant.remainingQty)
   const figures = describeVariantFigures(variant, money)
 
   return (

@@ -6,14 +6,15 @@ import IconButton from '../../components/IconButton'
 import ListRow from '../../components/ListRow'
 import QueryBoundary from '../../components/QueryBoundary'
 import Sheet from '../../components/Sheet'
+import { WRITE_OFF_REASON_LABELS } from '../../constants/recordLabels'
 import { useDialog } from '../../context/DialogContext'
 import { useEvent } from '../../context/EventContext'
 import { deleteWriteOff, listWriteOffs } from '../../database/writeOffRepository'
 import { formatWeekdayDate } from '../../domain/dates'
 import { getVariantName } from '../../domain/stock'
+import { formatInteger, joinDetails } from '../../domain/text'
 import { useAction } from '../../hooks/useMutation'
 import { useQuery } from '../../hooks/useQuery'
-import { formatQty, joinDetails, WRITE_OFF_REASON_LABELS } from './stockText'
 
 export default function WriteOffListSheet({ variant, onClose }) {
   const { event } = useEvent()
@@ -61,7 +62,7 @@ function WriteOffRow({ writeOff }) {
   const { confirm } = useDialog()
   const removeWriteOff = useAction(deleteWriteOff)
   const { id, qty, unitCost, reason, localDate } = writeOff
-  const title = `${formatQty(qty)} × ${getVariantName(writeOff)}`
+  const title = `${formatInteger(qty)} × ${getVariantName(writeOff)}`
 
   async function confirmRemoval() {
     const isConfirmed = await confirm({

@@ -2,11 +2,11 @@
 import { useState } from 'react'
 
 import SegmentedControl from '../../components/SegmentedControl'
+import { WRITE_OFF_REASON_LABELS } from '../../constants/recordLabels'
 import { WRITE_OFF_REASONS } from '../../constants/records'
 import { recordWriteOff } from '../../database/writeOffRepository'
 import { useRecordId } from '../../hooks/useRecordId'
 import QtySheet from './QtySheet'
-import { WRITE_OFF_REASON_LABELS } from './stockText'
 
 const REASON_OPTIONS = WRITE_OFF_REASONS.map((value) => ({
   value,

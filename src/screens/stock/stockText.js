@@ -3,31 +3,13 @@ import { sumBy } from '../../domain/collections'
 import { calculateSellThrough } from '../../domain/metrics'
 import { formatPercent } from '../../domain/moneyFormat'
 import { describeDealTiers } from '../../domain/stock'
-import { formatCount, formatInteger } from '../../domain/text'
-
-export const WRITE_OFF_REASON_LABELS = { damaged: 'Damaged', lost: 'Lost' }
-
-/** Writes a quantity, with a true minus sign when it is negative. */
-export function formatQty(qty) {
-  return formatInteger(qty).replace('-', '−')
-}
-
-export function joinDetails(details) {
-  return details.filter(Boolean).join(' · ')
-}
+import { formatCount, formatInteger, joinDetails } from '../../domain/text'
 
 /** "8 products · 162 of 318 left". An oversold variant counts as 0, not against the others. */
 export function describeStock({ products, variants }) {
   const remainingQty = sumBy(variants, (variant) => Math.max(variant.remainingQty, 0))
   const availableQty = sumBy(variants, (variant) => variant.availableQty)
-  return `${formatCount(products.length, 'product')} · ${formatQty(remainingQty)} of ${formatQty(availableQty)} left`
-}
-
-/** Returns the deal that covers every variant of the product, if there is one. */
-export function findProductDeal({ variants }, deals) {
-  const [{ dealId }] = variants
-  if (variants.some((variant) => variant.dealId !== dealId)) return undefined
-  return deals.find((deal) => deal.id === dealId)
+  return `${formatCount(products.length, 'product')} · ${formatInteger(remainingQty)} of ${formatInteger(availableQty)} left`
 }
 
 /** "Stickers · 57% sold · 3 for 10.00" */
@@ -46,10 +28,17 @@ export function describeProduct({ category, variants }, deal, money) {
 export function describeVariantFigures(variant, money) {
   const { openingQty, restockedQty, soldQty, writtenOffQty, unitCost } = variant
   return joinDetails([
-    `Opened ${formatQty(openingQty)}`,
-    restockedQty && `added ${formatQty(restockedQty)}`,
-    `sold ${formatQty(soldQty)}`,
-    writtenOffQty && `${formatQty(writtenOffQty)} written off`,
+    `Opened ${formatInteger(openingQty)}`,
+    restockedQty && `added ${formatInteger(restockedQty)}`,
+    `sold ${formatInteger(soldQty)}`,
+    writtenOffQty && `${formatInteger(writtenOffQty)} written off`,
     `cost ${money.formatAmount(unitCost)}`,
   ])
+}
+
+/** Says what deleting the variants does to their write-offs. Returns null when they have none. */
+export function describeDeletedWriteOffs(variants) {
+  const writtenOffQty = sumBy(variants, (variant) => variant.writtenOffQty)
+  if (writtenOffQty === 0) return null
+  return `Its write-offs (${formatCount(writtenOffQty, 'item')}) are deleted too, and their cost leaves your figures.`
 }

@@ -51,7 +51,7 @@ export default function CopyProductsForm({ title, events, targetVariants }) {
   const preview = partitionVariants(sourceQuery.data ?? [], targetVariants)
   const newCount = preview.newRows.length
 
-  async function copy() {
+  async function submitCopy() {
     const { isSaved, value } = await run(event.id, { sourceEventId: sourceEvent.id, qtyMode })
     if (!isSaved) return
     navigation.goBack()
@@ -68,7 +68,7 @@ export default function CopyProductsForm({ title, events, targetVariants }) {
           icon="copy"
           isDisabled={newCount === 0}
           isPending={isPending}
-          onPress={copy}
+          onPress={submitCopy}
         />
       }
     >

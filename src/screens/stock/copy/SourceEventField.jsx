@@ -1,10 +1,11 @@
 // Chooses the event to copy from.
 import { useState } from 'react'
+import { StyleSheet } from 'react-native'
 
 import SelectField from '../../../components/SelectField'
 import Sheet from '../../../components/Sheet'
 import { formatDate } from '../../../domain/dates'
-import { joinDetails } from '../stockText'
+import { joinDetails } from '../../../domain/text'
 import RadioRow from './RadioRow'
 
 export default function SourceEventField({ events, value, onChange }) {
@@ -26,7 +27,7 @@ export default function SourceEventField({ events, value, onChange }) {
         isVisible={isOpen}
         title="Copy from"
         onClose={() => setIsOpen(false)}
-        contentStyle={{ gap: 0 }}
+        contentStyle={styles.events}
       >
         {events.map((event) => (
           <RadioRow
@@ -41,3 +42,7 @@ export default function SourceEventField({ events, value, onChange }) {
     </SelectField>
   )
 }
+
+const styles = StyleSheet.create({
+  events: { gap: 0 },
+})

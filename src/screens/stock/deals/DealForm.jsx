@@ -2,27 +2,23 @@
 import { useState } from 'react'
 import { useController } from 'react-hook-form'
 
-import Button from '../../../components/Button'
+import DeleteButton from '../../../components/DeleteButton'
 import FormScreen from '../../../components/FormScreen'
 import Notice from '../../../components/Notice'
 import SelectField from '../../../components/SelectField'
-import { useDialog } from '../../../context/DialogContext'
 import { useEvent } from '../../../context/EventContext'
 import { deleteDeal, saveDeal } from '../../../database/dealRepository'
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard'
-import { useAction } from '../../../hooks/useMutation'
 import { useRecordForm } from '../../../hooks/useRecordForm'
 import { useRecordId } from '../../../hooks/useRecordId'
-import { describeDealVariants, describeMovedVariants, selectVariantsByIds } from './dealText'
+import { describeDealVariants, describeMovedVariants, filterVariantsByIds } from './dealText'
 import { buildDealValues, createDealFormSchema } from './dealValues'
 import TierFields from './TierFields'
 import VariantPickerSheet from './VariantPickerSheet'
 
 export default function DealForm({ title, stock, dealId }) {
   const { event, money } = useEvent()
-  const { confirm } = useDialog()
   const id = useRecordId(dealId)
-  const runDelete = useAction(deleteDeal)
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const [defaultValues] = useState(() =>
     buildDealValues(
@@ -40,18 +36,8 @@ export default function DealForm({ title, stock, dealId }) {
     control: form.control,
     name: 'variantIds',
   })
-  const variants = selectVariantsByIds(stock.variants, variantIds.value)
+  const variants = filterVariantsByIds(stock.variants, variantIds.value)
   const otherDeals = stock.deals.filter((deal) => deal.id !== id)
-
-  async function confirmDelete() {
-    const isConfirmed = await confirm({
-      title: 'Delete this deal?',
-      message: 'Its items go back to their own prices. Past sales do not change.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    })
-    if (isConfirmed && (await runDelete(id)).isSaved) leaveScreen()
-  }
 
   return (
     <FormScreen
@@ -75,7 +61,14 @@ export default function DealForm({ title, stock, dealId }) {
       />
       <TierFields form={form} variants={variants} />
       {dealId && (
-        <Button variant="destructive" icon="trash-2" label="Delete deal" onPress={confirmDelete} />
+        <DeleteButton
+          label="Delete deal"
+          title="Delete this deal?"
+          message="Its items go back to their own prices. Past sales do not change."
+          deleteRecord={deleteDeal}
+          recordId={id}
+          onDeleted={() => leaveScreen()}
+        />
       )}
       {isPickerOpen && (
         <VariantPickerSheet

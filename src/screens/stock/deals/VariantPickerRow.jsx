@@ -6,8 +6,7 @@ import Checkbox from '../../../components/Checkbox'
 import { SPACING } from '../../../constants/theme'
 import { useEvent } from '../../../context/EventContext'
 import { describeDealTiers, getVariantName } from '../../../domain/stock'
-import { formatInteger } from '../../../domain/text'
-import { joinDetails } from '../stockText'
+import { formatInteger, joinDetails } from '../../../domain/text'
 
 function describeVariant({ price, dealId, isHidden }, otherDeals, money) {
   const deal = otherDeals.find(({ id }) => id === dealId)

@@ -12,7 +12,7 @@ function joinNames(names) {
   return unlistedCount > 0 ? `${listedText} and ${formatInteger(unlistedCount)} more` : listedText
 }
 
-export function selectVariantsByIds(variants, variantIds) {
+export function filterVariantsByIds(variants, variantIds) {
   const idSet = new Set(variantIds)
   return variants.filter((variant) => idSet.has(variant.id))
 }

@@ -1,14 +1,17 @@
 // Deletes a product after confirmation, or offers to hide one that has sales.
 import Button from '../../../components/Button'
+import DeleteButton from '../../../components/DeleteButton'
 import { useDialog } from '../../../context/DialogContext'
 import { deleteProduct } from '../../../database/productRepository'
 import { setVariantsHidden } from '../../../database/variantRepository'
 import { useAction } from '../../../hooks/useMutation'
+import { describeDeletedWriteOffs } from '../stockText'
+
+const LABEL = 'Delete product'
 
 export default function DeleteProductButton({ product: { id, name, variants }, onDone }) {
   const { confirm } = useDialog()
-  const runDelete = useAction(deleteProduct)
-  const setHidden = useAction(setVariantsHidden)
+  const runSetHidden = useAction(setVariantsHidden)
 
   async function confirmHide() {
     const isConfirmed = await confirm({
@@ -18,26 +21,20 @@ export default function DeleteProductButton({ product: { id, name, variants }, o
       confirmLabel: 'Hide instead',
     })
     const variantIds = variants.map((variant) => variant.id)
-    if (isConfirmed && (await setHidden(variantIds, true)).isSaved) onDone()
+    if (isConfirmed && (await runSetHidden(variantIds, true)).isSaved) onDone()
   }
 
-  async function confirmDelete() {
-    const isConfirmed = await confirm({
-      title: `Delete ${name}?`,
-      message: 'Its stock and write-offs leave this event. This cannot be undone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    })
-    if (isConfirmed && (await runDelete(id)).isSaved) onDone()
+  if (variants.some((variant) => variant.hasSales)) {
+    return <Button variant="destructive" icon="trash-2" label={LABEL} onPress={confirmHide} />
   }
-
-  const hasSales = variants.some((variant) => variant.hasSales)
   return (
-    <Button
-      variant="destructive"
-      icon="trash-2"
-      label="Delete product"
-      onPress={hasSales ? confirmHide : confirmDelete}
+    <DeleteButton
+      label={LABEL}
+      title={`Delete ${name}?`}
+      message={`${describeDeletedWriteOffs(variants) ?? 'Its stock leaves this event.'} This cannot be undone.`}
+      deleteRecord={deleteProduct}
+      recordId={id}
+      onDeleted={onDone}
     />
   )
 }

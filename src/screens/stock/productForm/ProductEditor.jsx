@@ -3,11 +3,10 @@ import { useState } from 'react'
 
 import { useEvent } from '../../../context/EventContext'
 import { useServices } from '../../../context/ServicesContext'
-import { findProductDeal } from '../stockText'
 import ProductForm from './ProductForm'
 import { buildNewProductValues, buildStoredProductValues } from './productValues'
 
-export default function ProductEditor({ products, deals, productId, ...formProps }) {
+export default function ProductEditor({ products, productId, ...formProps }) {
   const { money } = useEvent()
   const { createId } = useServices()
 
@@ -26,7 +25,6 @@ export default function ProductEditor({ products, deals, productId, ...formProps
     return {
       id: productId,
       product,
-      deal: findProductDeal(product, deals),
       defaultValues: buildStoredProductValues(product, money),
     }
   })

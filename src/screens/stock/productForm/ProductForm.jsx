@@ -7,27 +7,33 @@ import Button from '../../../components/Button'
 import FormScreen from '../../../components/FormScreen'
 import FormTextField from '../../../components/FormTextField'
 import GuideLink from '../../../components/GuideLink'
-import Notice from '../../../components/Notice'
 import { LINKED_PLATE_IDS } from '../../../constants/guide'
 import { SPACING } from '../../../constants/theme'
 import { useEvent } from '../../../context/EventContext'
 import { useSnackbar } from '../../../context/SnackbarContext'
 import { saveProduct } from '../../../database/productRepository'
-import { describeDealTiers } from '../../../domain/stock'
 import { useAnnouncement } from '../../../hooks/useAnnouncement'
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard'
 import { useRecordForm } from '../../../hooks/useRecordForm'
 import CategoryField from './CategoryField'
 import DeleteProductButton from './DeleteProductButton'
+import NewVariantDeal from './NewVariantDeal'
 import PhotoButton from './PhotoButton'
 import { createProductFormSchema } from './productValues'
 import SoleVariantFields from './SoleVariantFields'
 import { useVariantList } from './useVariantList'
 import VariantList from './VariantList'
 
-/** draft is { id, defaultValues, product, deal, previousName }. A new product has no `product`. */
-export default function ProductForm({ title, draft, products, initialVariantId, onAddAnother }) {
-  const { id, defaultValues, product, deal, previousName } = draft
+/** draft is { id, defaultValues, product, previousName }. A new product has no `product`. */
+export default function ProductForm({
+  title,
+  draft,
+  products,
+  deals,
+  initialVariantId,
+  onAddAnother,
+}) {
+  const { id, defaultValues, product, previousName } = draft
   const { event, money } = useEvent()
   const showSnackbar = useSnackbar()
   const scrollRef = useRef(null)
@@ -43,7 +49,7 @@ export default function ProductForm({ title, draft, products, initialVariantId, 
   const addedMessage = previousName && `Added ${previousName}`
   useAnnouncement(addedMessage)
 
-  async function save(onSaved) {
+  async function submitProduct(onSaved) {
     await submit(onSaved)
     variantList.expandInvalidVariants()
   }
@@ -53,6 +59,13 @@ export default function ProductForm({ title, draft, products, initialVariantId, 
     leaveScreen()
     if (!product)
       showSnackbar({ message: `Added ${form.getValues('name').trim()}`, tone: 'success' })
+  }
+
+  function renderDealNotice({ index, isStored }) {
+    if (!product || isStored) return null
+    return (
+      <NewVariantDeal form={form} index={index} storedVariants={product.variants} deals={deals} />
+    )
   }
 
   const categoryField = <CategoryField form={form} products={products} />
@@ -67,7 +80,7 @@ export default function ProductForm({ title, draft, products, initialVariantId, 
           </AppText>
         )
       }
-      onSave={() => save(leaveAfterSave)}
+      onSave={() => submitProduct(leaveAfterSave)}
       isSaving={isSaving}
       errorMessage={errorMessage}
       scrollRef={scrollRef}
@@ -77,7 +90,7 @@ export default function ProductForm({ title, draft, products, initialVariantId, 
             variant="secondary"
             label="Save and add another"
             isDisabled={isSaving}
-            onPress={() => save(() => onAddAnother(form.getValues()))}
+            onPress={() => submitProduct(() => onAddAnother(form.getValues()))}
           />
         )
       }
@@ -96,6 +109,7 @@ export default function ProductForm({ title, draft, products, initialVariantId, 
       </View>
       {hasOneVariant ? (
         <SoleVariantFields key={firstVariant.id} form={form} variant={firstVariant}>
+          {renderDealNotice(firstVariant)}
           {categoryField}
         </SoleVariantFields>
       ) : (
@@ -104,15 +118,10 @@ export default function ProductForm({ title, draft, products, initialVariantId, 
           <VariantList
             form={form}
             variantList={variantList}
+            renderNotice={renderDealNotice}
             onScrollTo={(y) => scrollRef.current?.scrollTo({ y })}
           />
         </>
-      )}
-      {deal && variantList.variants.some(({ isStored }) => !isStored) && (
-        <Notice
-          icon="percent"
-          message={`A new variant is not in “${describeDealTiers(deal.tiers, money)}” until you add it in Deals.`}
-        />
       )}
       <Button
         variant="outline"

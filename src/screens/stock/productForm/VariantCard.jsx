@@ -9,13 +9,14 @@ import ListRow from '../../../components/ListRow'
 import { SPACING } from '../../../constants/theme'
 import { useEvent } from '../../../context/EventContext'
 import { parseMoney } from '../../../domain/money'
+import { joinDetails } from '../../../domain/text'
 import { useStyles } from '../../../hooks/useStyles'
-import { joinDetails } from '../stockText'
 import Thumbnail from '../Thumbnail'
 import VariantFields from './VariantFields'
 import VariantOptions from './VariantOptions'
 
-export default function VariantCard({ form, variant, onToggle, onDuplicate, onRemove }) {
+/** children render between the main fields and the options. */
+export default function VariantCard({ form, variant, onToggle, onDuplicate, onRemove, children }) {
   const styles = useStyles(createStyles)
   const { money } = useEvent()
   const { index, isExpanded } = variant
@@ -49,6 +50,7 @@ export default function VariantCard({ form, variant, onToggle, onDuplicate, onRe
       {isExpanded && (
         <View style={styles.fields}>
           <VariantFields form={form} index={index} hasLabel />
+          {children}
           <VariantOptions form={form} variant={variant} hasPhoto />
           <View style={styles.actions}>
             <Button

@@ -10,8 +10,11 @@ import VariantCard from './VariantCard'
 
 const PAGE_SIZE = 12
 
-/** variantList is the result of useVariantList. onScrollTo receives an offset in the scroll view. */
-export default function VariantList({ form, variantList, onScrollTo }) {
+/**
+ * variantList is the result of useVariantList. renderNotice(variant) renders below a variant's
+ * fields. onScrollTo receives an offset in the scroll view.
+ */
+export default function VariantList({ form, variantList, renderNotice, onScrollTo }) {
   const { variants, scrollTargetId, toggleVariant, duplicateVariant, removeVariant } = variantList
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE)
   const visibleVariants = variants.filter(
@@ -40,7 +43,9 @@ export default function VariantList({ form, variantList, onScrollTo }) {
             onToggle={() => toggleVariant(variant.variantId)}
             onDuplicate={() => duplicateVariant(variant.index)}
             onRemove={() => removeVariant(variant.index)}
-          />
+          >
+            {renderNotice(variant)}
+          </VariantCard>
         </View>
       ))}
       {unlistedCount > 0 && (

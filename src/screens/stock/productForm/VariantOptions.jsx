@@ -35,7 +35,7 @@ export default function VariantOptions({ form, variant, hasPhoto }) {
       {isOpen && (
         <View style={styles.fields}>
           {hasPhoto && (
-            <Field label="Variant photo" hint="Shown in place of the product's photo.">
+            <Field label="Variant photo" hint="Shown in place of the product’s photo.">
               <PhotoButton form={form} pathPrefix={`${path}.`} subject="variant" />
             </Field>
           )}

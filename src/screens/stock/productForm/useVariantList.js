@@ -4,6 +4,7 @@ import { useFieldArray } from 'react-hook-form'
 
 import { useDialog } from '../../../context/DialogContext'
 import { useServices } from '../../../context/ServicesContext'
+import { describeDeletedWriteOffs } from '../stockText'
 import { buildVariantValues } from './productValues'
 
 /**
@@ -44,18 +45,30 @@ export function useVariantList({ form, storedVariants = [], initialVariantId }) 
     insertVariant(index + 1, { ...values, variantId: createId(), label: '', restockedQty: '0' })
   }
 
-  async function removeVariant(index) {
-    const storedVariant = storedVariantsById.get(fields[index].variantId)
-    if (!storedVariant?.hasSales) {
-      remove(index)
-      return
-    }
+  async function confirmHide(index, { label }) {
     const isConfirmed = await confirm({
-      title: `${storedVariant.label} has sales`,
+      title: `${label} has sales`,
       message: 'It cannot be removed. Hiding takes it off Sell and keeps it in your figures.',
       confirmLabel: 'Hide instead',
     })
     if (isConfirmed) form.setValue(`variants.${index}.isHidden`, true, { shouldDirty: true })
+  }
+
+  async function confirmRemoval(index, storedVariant) {
+    const isConfirmed = await confirm({
+      title: `Remove ${storedVariant.label}?`,
+      message: describeDeletedWriteOffs([storedVariant]),
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    })
+    if (isConfirmed) remove(index)
+  }
+
+  async function removeVariant(index) {
+    const storedVariant = storedVariantsById.get(fields[index].variantId)
+    if (storedVariant?.hasSales) await confirmHide(index, storedVariant)
+    else if (storedVariant?.writtenOffQty) await confirmRemoval(index, storedVariant)
+    else remove(index)
   }
 
   function toggleVariant(variantId) {

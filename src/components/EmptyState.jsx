@@ -29,14 +29,14 @@ export default function EmptyState({
   children,
 }) {
   const { colors } = useTheme()
-  const { isShort } = useLayout()
+  const { isShort, isLandscapePhone } = useLayout()
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       style={style}
       contentContainerStyle={[styles.content, isShort && styles.shortContent]}
     >
-      <View style={styles.illustration}>
+      <View style={[styles.illustration, isLandscapePhone && styles.hidden]}>
         {CARDS.map(({ iconIndex, hue, top, left, rotate }) => (
           <View
             key={hue}
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxl,
   },
   shortContent: { paddingVertical: SPACING.md },
+  hidden: { display: 'none' },
   illustration: { width: 190, height: 122 },
   card: {
     position: 'absolute',

@@ -1,6 +1,7 @@
 // A labelled button that looks like an input and opens a picker.
 import { StyleSheet } from 'react-native'
 
+import { SPACING } from '../constants/theme'
 import { useTheme } from '../context/ThemeContext'
 import AppText from './AppText'
 import Field from './Field'
@@ -48,5 +49,5 @@ export default function SelectField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: SPACING.sm },
 })

@@ -39,7 +39,7 @@ export default function Sheet({
           style={[styles.sheet, !isScrollable && styles.fill, { paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <View style={styles.fill}>
+            <View style={styles.titles}>
               <AppText role="heading" variant="header" numberOfLines={2}>
                 {title}
               </AppText>
@@ -85,6 +85,7 @@ const createStyles = (colors) =>
       padding: SPACING.sm,
       paddingLeft: SPACING.lg,
     },
+    titles: { flex: 1, paddingTop: SPACING.xs },
     content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
     footer: {
       gap: SPACING.sm,

@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native'
 const MAX_NARROW_WIDTH = 359
 const MIN_WIDE_WIDTH = 700
 const MAX_SHORT_HEIGHT = 680
+const MAX_LANDSCAPE_PHONE_HEIGHT = 480
 
 /**
  * isNarrow: a small phone. isWide: a tablet or a phone in landscape. isShort: a small phone or a
@@ -16,5 +17,6 @@ export function useLayout() {
     isNarrow: width <= MAX_NARROW_WIDTH,
     isWide: width >= MIN_WIDE_WIDTH,
     isShort: height <= MAX_SHORT_HEIGHT,
+    isLandscapePhone: height <= MAX_LANDSCAPE_PHONE_HEIGHT,
   }
 }

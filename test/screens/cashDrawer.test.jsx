@@ -23,6 +23,12 @@ test('each bill shows how many typical sales it can be broken for', async () => 
   expect(screen.getByLabelText('Paid with 10: 9+ sales')).toBeOnTheScreen()
 })
 
+test('a typical sale above the largest bill is explained', async () => {
+  await renderCashTab({ variant: { price: 6500 } })
+
+  expect(screen.getByText(/65\.00 is more than your largest bill, the 50/)).toBeOnTheScreen()
+})
+
 test('the denomination that limits the change is named', async () => {
   await renderCashTab({ variant: { price: 1200 }, floatCounts: { 1000: 30, 500: 20, 100: 3 } })
 

@@ -21,12 +21,20 @@ function describeCapacity(saleCount) {
   return { text: formatCount(saleCount, 'sale'), tone }
 }
 
+function describeTypicalSale({ denominations, typicalTotal }, money) {
+  const totalText = money.formatAmount(typicalTotal)
+  const largestBill = Math.max(...denominations)
+  if (largestBill >= typicalTotal)
+    return `Typical sales of ${totalText} in a row, paid with each bill`
+  return `Your typical sale of ${totalText} is more than your largest bill, the ${money.formatDenomination(largestBill)}, so no single bill needs breaking. Sell works out the change when a buyer pays with several.`
+}
+
 export default function ChangeCapacityCard({ drawerCounts, typicalTotal }) {
   const { event, money } = useEvent()
   const cashState = { denominations: event.denominations, typicalTotal, drawerCounts }
   const bills = listBillCapacities(cashState)
   const scarceDenomination = findScarceDenomination(cashState)
-  if (bills.length === 0 || typicalTotal === 0) return null
+  if (typicalTotal === 0) return null
 
   return (
     <Card style={styles.card}>
@@ -35,7 +43,7 @@ export default function ChangeCapacityCard({ drawerCounts, typicalTotal }) {
           Bills you can break
         </AppText>
         <AppText variant="caption" tone="secondary">
-          Typical sales of {money.formatAmount(typicalTotal)} in a row, paid with each bill
+          {describeTypicalSale(cashState, money)}
         </AppText>
       </View>
       {bills.map(({ denomination, saleCount }) => {

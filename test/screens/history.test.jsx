@@ -204,6 +204,30 @@ describe('a refund', () => {
     expect(screen.getByRole('button', { name: 'Record refund' })).toBeDisabled()
   })
 
+  function sellAndKeepChange({ database, variant }) {
+    const payment = { tenderedCounts: { 500: 1 }, keepsChange: true }
+    return createSale(database, { variant, payment })
+  }
+
+  test('says when the drawer lacks the pieces for it', async () => {
+    await renderHistory({ variant: { price: 325 }, seed: sellAndKeepChange })
+
+    await openRefund()
+
+    expect(screen.getByText(/^The drawer cannot make exactly 3\.25\./)).toBeOnTheScreen()
+  })
+
+  test('that no denomination can form is recorded after adding the offered coin', async () => {
+    await renderHistory({ variant: { price: 310 }, seed: sellAndKeepChange })
+    await openRefund()
+
+    await press('Add a 0.10 coin')
+    await enterCounts({ '0.10': 1 })
+    await press('Record refund')
+
+    expect(screen.getByText('Refunded')).toBeOnTheScreen()
+  })
+
   test('keeps edited bills after a failed write', async () => {
     const { database } = await renderHistory({ seed: sellForTwenty })
     await openRefund()

@@ -13,6 +13,7 @@ import { refundSale } from '../../database/cashMovementRepository'
 import { getExchangeAmount, proposeRefund } from '../../domain/cashExchange'
 import { describeNonCashRefund } from '../../domain/voidText'
 import { useMutation } from '../../hooks/useMutation'
+import RefundShortfallNotice from './RefundShortfallNotice'
 
 const DIRECTION_LABELS = { outCounts: 'Hand back', inCounts: 'Take back' }
 
@@ -27,7 +28,8 @@ export default function RefundSheet({ sale, drawerCounts, onSaved, onClose }) {
   const { run, isPending, errorMessage } = useMutation(refundSale)
   const [exchange, setExchange] = useState(() => proposeRefund(sale, drawerCounts))
   const owedAmount = sale.cashAmount + getExchangeAmount(exchange)
-  const [isEditing, setIsEditing] = useState(owedAmount !== 0)
+  const [isProposalShort] = useState(owedAmount !== 0)
+  const [isEditing, setIsEditing] = useState(isProposalShort)
   const [direction, setDirection] = useState('outCounts')
 
   async function saveRefund() {
@@ -69,6 +71,7 @@ export default function RefundSheet({ sale, drawerCounts, onSaved, onClose }) {
           )}
         </View>
       )}
+      {isProposalShort && <RefundShortfallNotice amount={sale.cashAmount} />}
       {isEditing && (
         <CashExchangeEditor
           exchange={exchange}

@@ -1,4 +1,4 @@
-// What the vendor calls each kind of count, cash movement and write-off.
+// What the vendor calls each kind of count, cash movement, void and write-off.
 export const COUNT_KIND_LABELS = {
   opening: 'Opening float',
   recount: 'Recount',
@@ -11,5 +11,7 @@ export const MOVEMENT_KIND_LABELS = {
   break: 'Break a bill',
   refund: 'Refund',
 }
+
+export const VOID_KIND_LABELS = { mistake: 'Voided', refund: 'Refunded' }
 
 export const WRITE_OFF_REASON_LABELS = { damaged: 'Damaged', lost: 'Lost' }

@@ -1,7 +1,6 @@
 // The columns of the sales, stock and expenses exports. A row is a record with `event` and `money`.
 import { EXPENSE_CATEGORY_DETAILS } from '../constants/expenseCategories'
-
-const VOID_LABELS = { mistake: 'Voided', refund: 'Refunded' }
+import { VOID_KIND_LABELS } from '../constants/recordLabels'
 
 function createTextColumn(header, getValue) {
   return { header, type: 'text', getValue }
@@ -58,7 +57,7 @@ export const CSV_TABLES = {
       createNumberColumn('Sale', ({ saleNumber }) => saleNumber),
       createTextColumn('Date', ({ sale }) => sale.localDate),
       createTextColumn('Time', ({ sale }) => sale.localTime),
-      createTextColumn('Status', ({ sale }) => VOID_LABELS[sale.voidKind] ?? 'Sold'),
+      createTextColumn('Status', ({ sale }) => VOID_KIND_LABELS[sale.voidKind] ?? 'Sold'),
       createTextColumn('Product', ({ line }) => line.productName),
       createTextColumn('Variant', ({ line }) => line.label),
       createTextColumn('Category', ({ line }) => line.category),

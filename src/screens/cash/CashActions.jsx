@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native'
 import AppText from '../../components/AppText'
 import Card from '../../components/Card'
 import Icon from '../../components/Icon'
+import { MOVEMENT_KIND_LABELS } from '../../constants/recordLabels'
 import { RADII, SPACING } from '../../constants/theme'
 import { useStyles } from '../../hooks/useStyles'
-import { MOVEMENT_DETAILS } from './cashLabels'
+import { MOVEMENT_TILES } from './cashLabels'
 
 export default function CashActions({ onRecount }) {
   const navigation = useNavigation()
@@ -14,7 +15,8 @@ export default function CashActions({ onRecount }) {
   const actions = [
     { title: 'Recount', icon: 'check-square', isPrimary: true, onPress: onRecount },
     ...['in', 'out', 'break'].map((kind) => ({
-      ...MOVEMENT_DETAILS[kind],
+      title: MOVEMENT_KIND_LABELS[kind],
+      icon: MOVEMENT_TILES[kind].icon,
       onPress: () => navigation.navigate('CashMovement', { kind }),
     })),
   ]

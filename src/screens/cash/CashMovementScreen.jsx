@@ -5,6 +5,7 @@ import CashExchangeEditor from '../../components/CashExchangeEditor'
 import FormScreen from '../../components/FormScreen'
 import FormTextField from '../../components/FormTextField'
 import QueryBoundary from '../../components/QueryBoundary'
+import { MOVEMENT_KIND_LABELS } from '../../constants/recordLabels'
 import { useEvent } from '../../context/EventContext'
 import { recordCashMovement } from '../../database/cashMovementRepository'
 import { getDrawerCounts } from '../../database/drawerRepository'
@@ -15,7 +16,6 @@ import { useQuery } from '../../hooks/useQuery'
 import { useRecordForm } from '../../hooks/useRecordForm'
 import { useRecordId } from '../../hooks/useRecordId'
 import BreakOptions from './BreakOptions'
-import { MOVEMENT_DETAILS } from './cashLabels'
 import ExpenseChoice from './ExpenseChoice'
 import MovementTotalCard from './MovementTotalCard'
 
@@ -58,7 +58,7 @@ export default function CashMovementScreen({ route }) {
 
   return (
     <FormScreen
-      title={MOVEMENT_DETAILS[kind].title}
+      title={MOVEMENT_KIND_LABELS[kind]}
       onSave={() => submit(() => leaveScreen())}
       isSaving={isSaving}
       errorMessage={errorMessage}

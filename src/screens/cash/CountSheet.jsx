@@ -6,11 +6,12 @@ import DifferenceBadge from '../../components/DifferenceBadge'
 import Divider from '../../components/Divider'
 import Sheet from '../../components/Sheet'
 import ValueRow from '../../components/ValueRow'
+import { COUNT_KIND_LABELS } from '../../constants/recordLabels'
 import { SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
 import { formatDayAndTime } from '../../domain/dates'
 import { listPieces } from '../../domain/denominationCounts'
-import { COUNT_TITLES, describePieceDifference, formatPieceCount } from './cashLabels'
+import { describePieceDifference, formatPieceCount } from './cashLabels'
 
 export default function CountSheet({ floatCount, onClose }) {
   const { money } = useEvent()
@@ -19,7 +20,11 @@ export default function CountSheet({ floatCount, onClose }) {
   const pieces = listPieces({ ...expectedCounts, ...counts })
 
   return (
-    <Sheet title={COUNT_TITLES[kind]} subtitle={formatDayAndTime(floatCount)} onClose={onClose}>
+    <Sheet
+      title={COUNT_KIND_LABELS[kind]}
+      subtitle={formatDayAndTime(floatCount)}
+      onClose={onClose}
+    >
       {pieces.map(({ denomination }) => (
         <PieceRow key={denomination} denomination={denomination} floatCount={floatCount} />
       ))}

@@ -6,13 +6,13 @@ import Notice from '../../components/Notice'
 import Sheet from '../../components/Sheet'
 import ValueRow from '../../components/ValueRow'
 import { EXPENSE_CATEGORY_DETAILS } from '../../constants/expenseCategories'
+import { MOVEMENT_KIND_LABELS } from '../../constants/recordLabels'
 import { useDialog } from '../../context/DialogContext'
 import { useEvent } from '../../context/EventContext'
 import { voidCashMovement } from '../../database/cashMovementRepository'
 import { formatDayAndTime } from '../../domain/dates'
 import { describeMovementVoid } from '../../domain/voidText'
 import { useMutation } from '../../hooks/useMutation'
-import { MOVEMENT_DETAILS } from './cashLabels'
 
 export default function MovementSheet({ movement, cashData, onClose }) {
   const { money, isClosed } = useEvent()
@@ -39,7 +39,7 @@ export default function MovementSheet({ movement, cashData, onClose }) {
 
   return (
     <Sheet
-      title={MOVEMENT_DETAILS[kind].title}
+      title={MOVEMENT_KIND_LABELS[kind]}
       subtitle={formatDayAndTime(movement)}
       onClose={onClose}
       footer={!isClosed && !isVoided && footer}

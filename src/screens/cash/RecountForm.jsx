@@ -4,11 +4,12 @@ import DenominationGrid from '../../components/DenominationGrid'
 import DifferenceBadge from '../../components/DifferenceBadge'
 import Notice from '../../components/Notice'
 import SectionHeader from '../../components/SectionHeader'
+import { COUNT_KIND_LABELS } from '../../constants/recordLabels'
 import { useEvent } from '../../context/EventContext'
 import { isDenominationEntered } from '../../domain/countDraft'
 import { sumCounts } from '../../domain/denominationCounts'
 import { getPayableCounts } from '../../domain/payment'
-import { COUNT_TITLES, describePieceDifference, formatPieceCount } from './cashLabels'
+import { describePieceDifference, formatPieceCount } from './cashLabels'
 import CountFrame from './CountFrame'
 import TotalCard from './TotalCard'
 import { useRecount } from './useRecount'
@@ -40,7 +41,7 @@ export default function RecountForm({ kind, title, query, onClose }) {
       title={title}
       query={query}
       mutation={recount.mutation}
-      saveLabel={`Save ${COUNT_TITLES[kind].toLowerCase()}`}
+      saveLabel={`Save ${COUNT_KIND_LABELS[kind].toLowerCase()}`}
       onSave={recount.saveCount}
       onCancel={recount.cancelCount}
       summary={

@@ -1,13 +1,11 @@
-// How each kind of count and cash movement is named and drawn. icon is a Feather name.
+// How each kind of cash movement is drawn, and how numbers of pieces are worded.
 import { formatInteger } from '../../domain/text'
 
-export const COUNT_TITLES = { opening: 'Opening float', recount: 'Recount', closing: 'Final count' }
-
-export const MOVEMENT_DETAILS = {
-  in: { title: 'Cash in', icon: 'download', hue: 'cyan' },
-  out: { title: 'Cash out', icon: 'upload', hue: 'pink' },
-  break: { title: 'Break a bill', icon: 'repeat', hue: 'violet' },
-  refund: { title: 'Refund', icon: 'corner-up-left', hue: 'amber' },
+export const MOVEMENT_TILES = {
+  in: { icon: 'download', hue: 'cyan' },
+  out: { icon: 'upload', hue: 'pink' },
+  break: { icon: 'repeat', hue: 'violet' },
+  refund: { icon: 'corner-up-left', hue: 'amber' },
 }
 
 /** Returns { text, tone } for the counted pieces of one denomination less the expected ones. */

@@ -1,17 +1,18 @@
 // The words, icon and hue of an entry in the drawer's timeline.
 import { EXPENSE_CATEGORY_DETAILS } from '../../constants/expenseCategories'
+import { COUNT_KIND_LABELS, MOVEMENT_KIND_LABELS } from '../../constants/recordLabels'
 import { describeDifference, describePieces } from '../../domain/cashText'
 import { formatTime } from '../../domain/dates'
 import { sumCounts } from '../../domain/denominationCounts'
 import { formatCount } from '../../domain/text'
-import { COUNT_TITLES, MOVEMENT_DETAILS } from './cashLabels'
+import { MOVEMENT_TILES } from './cashLabels'
 
 function describeCount({ kind, localTime, total, difference }, money) {
   const hue = difference === 0 ? 'green' : 'amber'
   return {
     icon: kind === 'opening' ? 'inbox' : 'check-square',
     hue: 'blue',
-    title: COUNT_TITLES[kind],
+    title: COUNT_KIND_LABELS[kind],
     subtitle: formatTime(localTime),
     amountText: money.formatMoney(total),
     badge: kind === 'opening' ? null : { label: describeDifference(difference, money), hue },
@@ -28,7 +29,8 @@ function describeMovement(movement, money) {
     note,
   ]
   return {
-    ...MOVEMENT_DETAILS[kind],
+    ...MOVEMENT_TILES[kind],
+    title: MOVEMENT_KIND_LABELS[kind],
     subtitle: details.filter(Boolean).join(' · '),
     amountText: isBreak ? money.formatMoney(sumCounts(outCounts)) : money.formatSignedMoney(amount),
     badge: movement.isVoided ? { label: 'Voided', hue: 'red' } : null,

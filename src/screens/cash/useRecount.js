@@ -1,5 +1,6 @@
 // The state of a count against the expected drawer, and the questions asked before it ends.
 import { useState } from 'react'
+import { COUNT_KIND_LABELS } from '../../constants/recordLabels'
 import { useDialog } from '../../context/DialogContext'
 import { useEvent } from '../../context/EventContext'
 import { useSnackbar } from '../../context/SnackbarContext'
@@ -16,7 +17,6 @@ import { countPieces, listPieces, sumCounts } from '../../domain/denominationCou
 import { DISCARD_CONFIRMATION, useDiscardGuard } from '../../hooks/useDiscardGuard'
 import { useMutation } from '../../hooks/useMutation'
 import { useRecordId } from '../../hooks/useRecordId'
-import { COUNT_TITLES } from './cashLabels'
 
 const DISCARD_DIALOG = {
   ...DISCARD_CONFIRMATION,
@@ -90,7 +90,7 @@ export function useRecount({ kind, drawerCounts, onClose }) {
     if (!finalDraft) return
     const { isSaved } = await mutation.run(event.id, { id, kind, counts: finalDraft.counts })
     if (!isSaved) return
-    showSnackbar({ message: `${COUNT_TITLES[kind]} saved: ${describeResult(finalDraft)}` })
+    showSnackbar({ message: `${COUNT_KIND_LABELS[kind]} saved: ${describeResult(finalDraft)}` })
     leaveScreen(onClose)
   }
 

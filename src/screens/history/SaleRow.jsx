@@ -4,12 +4,12 @@ import AppText from '../../components/AppText'
 import Badge from '../../components/Badge'
 import Card from '../../components/Card'
 import HueTile from '../../components/HueTile'
+import { VOID_KIND_LABELS } from '../../constants/recordLabels'
 import { SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
 import { describeSaleLine, describeSalePayment } from '../../domain/salesHistory'
 
 const MAX_VISIBLE_LINES = 3
-const VOID_LABELS = { mistake: 'Voided', refund: 'Refunded' }
 const VOID_TILE = { icon: 'slash', hue: 'slate' }
 const TILES_BY_TENDER_TYPE = {
   cash: { icon: 'inbox', hue: 'green' },
@@ -25,7 +25,7 @@ function truncateLines(lineTexts) {
 
 export default function SaleRow({ sale, onPress }) {
   const { money } = useEvent()
-  const voidLabel = VOID_LABELS[sale.voidKind]
+  const voidLabel = VOID_KIND_LABELS[sale.voidKind]
   const lineTexts = sale.lines.map(describeSaleLine)
   const paymentText = describeSalePayment(sale, money)
   const totalText = money.formatMoney(sale.total)

@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
+import { DeviceEventEmitter, Platform } from 'react-native'
 import { MAX_STOCK_FILE_BYTES, MAX_VARIANTS_PER_EVENT } from '../../src/constants/limits'
+import { closeEvent } from '../../src/database/eventRepository'
 import { listVariants } from '../../src/database/variantRepository'
 import { buildPickedFile } from '../backupData'
 import { createOpenEvent, failNextWrite } from '../factories'
@@ -25,7 +27,7 @@ async function renderImport() {
     return press('Choose a file')
   }
   const listImportedVariants = async () => (await listVariants(database, eventId)).slice(1)
-  return { database, chooseFile, listImportedVariants }
+  return { database, eventId, chooseFile, listImportedVariants }
 }
 
 async function previewFile(content) {
@@ -116,6 +118,26 @@ test('Back returns from the preview to the pasted text, and asks before it is lo
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen()
 })
 
+if (Platform.OS === 'android') {
+  test('the Android back button returns from the preview to the pasted text', async () => {
+    await renderImport()
+    await pasteRows(SHEET)
+    await screen.findByText('Ready to add')
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'))
+
+    expect(screen.getByLabelText('Spreadsheet rows')).toHaveDisplayValue(SHEET)
+  })
+}
+
+test('progress shows from the moment that a file is chosen', async () => {
+  const { chooseFile } = await renderImport()
+
+  await chooseFile({ size: 1, readBytes: () => new Promise(() => {}) })
+
+  expect(screen.getByRole('heading', { name: 'Reading the rows' })).toBeOnTheScreen()
+})
+
 test('a lone Cost column is asked about and can be chosen as the price', async () => {
   const { listImportedVariants } = await previewFile('Item,Cost,Qty\nFox pin,12,4')
   expect(screen.getByText(/Is “Cost” what buyers pay/)).toBeOnTheScreen()
@@ -149,6 +171,16 @@ test('a failed write keeps the preview and can be tried again', async () => {
   await press('Add 1 variant')
 
   expect(await listImportedVariants()).toHaveLength(1)
+})
+
+test('a closed event refuses the import with the cause', async () => {
+  const { database, eventId, listImportedVariants } = await previewFile(SHEET)
+  await closeEvent(database, eventId)
+
+  await press('Add 1 variant')
+
+  expect(screen.getByText('This event is closed. Reopen it to make changes.')).toBeOnTheScreen()
+  expect(await listImportedVariants()).toEqual([])
 })
 
 test('rows past the variant limit block the import before it starts', async () => {

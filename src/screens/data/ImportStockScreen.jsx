@@ -9,6 +9,7 @@ import { useSnackbar } from '../../context/SnackbarContext'
 import { importStock } from '../../database/stockTransferRepository'
 import { listVariants } from '../../database/variantRepository'
 import { formatCount } from '../../domain/text'
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton'
 import { useDiscardGuard } from '../../hooks/useDiscardGuard'
 import { useMutation } from '../../hooks/useMutation'
 import { useQuery } from '../../hooks/useQuery'
@@ -23,7 +24,7 @@ const TITLES_BY_STEP = { paste: 'Paste rows', columns: 'Which column is which?' 
 const STEPS_WITH_PREVIOUS = ['paste', 'columns', 'preview']
 
 export default function ImportStockScreen() {
-  const { event, isClosed } = useEvent()
+  const { event } = useEvent()
   const showSnackbar = useSnackbar()
   const variantsQuery = useQuery(listVariants, event.id)
   const mutation = useMutation(importStock)
@@ -43,17 +44,12 @@ export default function ImportStockScreen() {
     actions.showPreviousStep()
   }
 
+  const onBack = STEPS_WITH_PREVIOUS.includes(step.name) ? showPreviousStep : undefined
+  useAndroidBackButton(onBack)
+
   function renderStep() {
     const pasteProps = { secondaryLabel: 'Paste rows', onSecondary: actions.startPasting }
-    switch (isClosed ? 'closed' : step.name) {
-      case 'closed':
-        return (
-          <EmptyState
-            icons={['grid', 'lock', 'package']}
-            title="This event is closed"
-            message="Reopen it from its closeout to add stock."
-          />
-        )
+    switch (step.name) {
       case 'reading':
         return <ProgressPanel title="Reading the rows" />
       case 'refused':
@@ -109,10 +105,7 @@ export default function ImportStockScreen() {
   }
 
   return (
-    <Screen
-      title={TITLES_BY_STEP[step.name] ?? 'Import stock'}
-      onBack={STEPS_WITH_PREVIOUS.includes(step.name) ? showPreviousStep : undefined}
-    >
+    <Screen title={TITLES_BY_STEP[step.name] ?? 'Import stock'} onBack={onBack}>
       {renderStep()}
     </Screen>
   )

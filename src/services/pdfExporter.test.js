@@ -1,20 +1,14 @@
-import { File, Paths } from 'expo-file-system'
+import { File } from 'expo-file-system'
 import { getLocales } from 'expo-localization'
 import { printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
+import { printHtmlToFile } from '../../test/printHtmlToFile'
 import { pdfExporter } from './pdfExporter'
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }))
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }))
 jest.mock('expo-sharing')
-
-async function printHtmlToFile({ html }) {
-  const file = new File(Paths.cache, 'Print', 'output.pdf')
-  file.create({ intermediates: true })
-  file.write(html)
-  return { uri: file.uri }
-}
 
 function exportPdf(buildHtml = JSON.stringify) {
   return pdfExporter.exportPdf({ buildHtml, fileName: 'Closeout' })

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system'
+import { File } from 'expo-file-system'
 import { printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
 import { closeEvent } from '../../src/database/eventRepository'
@@ -9,18 +9,12 @@ import {
   readReportSummary,
   readReportTable,
 } from '../figureFactories'
+import { printHtmlToFile } from '../printHtmlToFile'
 import { press, renderEventTab } from '../renderApp'
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'US' }] }))
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }))
 jest.mock('expo-sharing')
-
-async function printHtmlToFile({ html }) {
-  const file = new File(Paths.cache, 'Print', 'output.pdf')
-  file.create({ intermediates: true })
-  file.write(html)
-  return { uri: file.uri }
-}
 
 async function openClosedEventReport(eventName) {
   const { database, eventId } = await createPlainEvent({

@@ -177,6 +177,12 @@ test('settings that cannot be stored leave the records unchanged', async () => {
   expect(await countAllRows(database)).toBe(0)
 })
 
+test('progress shows from the moment that a file is chosen', async () => {
+  await chooseFile({ size: 1, readBytes: () => new Promise(() => {}) })
+
+  expect(screen.getByRole('progressbar', { name: 'Checking the backup' })).toBeOnTheScreen()
+})
+
 test('a running restore shows its progress and keeps the screen open', async () => {
   const { database } = await previewBackup(FIXTURE_TEXT)
   const { promise: commitGate, resolve: allowCommit } = createDeferred()

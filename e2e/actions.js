@@ -38,3 +38,12 @@ export async function downloadFile(page, buttonName) {
 export function scrollToHeading(page, name) {
   return page.getByRole('heading', { name, exact: true }).evaluate((node) => node.scrollIntoView())
 }
+
+/** Makes every later database statement fail, by blocking the messages to the SQLite worker. */
+export function failDatabase(page) {
+  return page.evaluate(() => {
+    Worker.prototype.postMessage = () => {
+      throw new Error('SQLITE_IOERR: injected failure')
+    }
+  })
+}

@@ -1,5 +1,5 @@
 // The Cash tab, its counts and its cash movements.
-import { clickButton, openEventTab, openTab } from '../actions'
+import { clickButton, failDatabase, openEventTab, openTab } from '../actions'
 
 function enterCount(page, denomination, count) {
   return page.getByRole('textbox', { name: `count of ${denomination}`, exact: true }).fill(count)
@@ -58,7 +58,19 @@ const SAMPLE_SCENES = {
     await clickButton(page, 'Save')
   },
   closed: (page) => openEventTab(page, 'Cash', 'Holiday Makers'),
+  async 'closed-without-float'(page) {
+    await openEventTab(page, 'Cash', 'Spring Zine Fest')
+    await clickButton(page, 'Close out')
+    await clickButton(page, 'Close event')
+    await page.getByRole('button', { name: 'Reopen' }).waitFor()
+    await clickButton(page, 'Back')
+  },
   recount: openRecount,
+  async 'recount-write-error'(page) {
+    await openRecount(page)
+    await failDatabase(page)
+    await clickButton(page, 'Save recount')
+  },
   async 'recount-interrupted'(page) {
     await openRecount(page)
     await openTab(page, 'Sell')

@@ -17,11 +17,23 @@ function buildScene(name, { sample = true, eventName, buttonNames = [] } = {}) {
   }
 }
 
+// The preview prints through an iframe that it appends to the body.
+async function failPdfExport(page) {
+  await openCloseout(page, 'Holiday Makers')
+  await page.evaluate(() => {
+    document.body.append = () => {
+      throw new Error('Injected print failure')
+    }
+  })
+  await clickButton(page, 'Export PDF')
+}
+
 export const scenes = [
   buildScene('before-final-count'),
   buildScene('close-question', { buttonNames: ['Close event'] }),
   buildScene('closed', { eventName: 'Holiday Makers' }),
   buildScene('reopen-question', { eventName: 'Holiday Makers', buttonNames: ['Reopen'] }),
+  { name: 'pdf-error', sample: true, run: failPdfExport },
   buildScene('planning', { eventName: 'Spring Zine Fest' }),
   buildScene('extreme', { sample: 'extreme' }),
 ]

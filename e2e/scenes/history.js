@@ -6,12 +6,16 @@ async function openHistory(page, eventName) {
   await clickButton(page, 'Sales history')
 }
 
-async function openCashSale(page) {
-  await openHistory(page)
-  await page
+function selectCashSale(page) {
+  return page
     .getByRole('button', { name: /Cash .* change/ })
     .first()
     .click()
+}
+
+async function openCashSale(page) {
+  await openHistory(page)
+  await selectCashSale(page)
 }
 
 async function openVoidDialog(page) {
@@ -21,6 +25,18 @@ async function openVoidDialog(page) {
 
 async function openRefund(page) {
   await openVoidDialog(page)
+  await clickButton(page, 'Refund the buyer')
+}
+
+// An empty recount leaves the drawer with nothing to hand back.
+async function openShortRefund(page) {
+  await openEventTab(page, 'Cash')
+  await clickButton(page, 'Recount')
+  await clickButton(page, 'Save recount')
+  await clickButton(page, 'Save with none')
+  await clickButton(page, 'Sales history')
+  await selectCashSale(page)
+  await clickButton(page, 'Void')
   await clickButton(page, 'Refund the buyer')
 }
 
@@ -45,6 +61,7 @@ export const scenes = [
       await clickButton(page, 'Increase count of 5')
     },
   },
+  { name: 'refund-short', sample: true, run: openShortRefund },
   {
     name: 'empty',
     sample: true,

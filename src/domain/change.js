@@ -16,11 +16,7 @@ export function calculateChange(amountDue, denominationCounts) {
     throw new RangeError(`amountDue must be a non-negative integer, received ${amountDue}`)
   }
   const supply = listUsableSupply(amountDue, denominationCounts)
-  // The search solves real currencies in microseconds but has no useful worst-case bound. The table
-  // is always linear in amountDue, so it takes over when the search reaches its step limit.
-  const usedCounts =
-    searchChange(amountDue, supply, getStepLimit(amountDue, supply.length)) ??
-    tabulateChange(amountDue, supply)
+  const usedCounts = findUsedCounts(amountDue, supply)
 
   const changeCounts = {}
   let shortfall = amountDue
@@ -49,6 +45,36 @@ function listUsableSupply(amountDue, denominationCounts) {
   }
   // Integer keys enumerate in ascending order.
   return supply.reverse()
+}
+
+/** Returns the count used of each supply entry. */
+function findUsedCounts(amountDue, supply) {
+  if (isDivisorChain(supply)) return takeLargestFirst(amountDue, supply)
+  // The search solves real currencies in microseconds but has no useful worst-case bound. The table
+  // is always linear in amountDue, so it takes over when the search reaches its step limit.
+  return (
+    searchChange(amountDue, supply, getStepLimit(amountDue, supply.length)) ??
+    tabulateChange(amountDue, supply)
+  )
+}
+
+/**
+ * When each denomination divides the one before, as in 20, 10, 5, 1, greedy is optimal: smaller
+ * pieces that reach a larger one include a subset that equals it, and can be swapped for it.
+ */
+function isDivisorChain(supply) {
+  return supply.every(
+    (entry, index) => index === 0 || supply[index - 1].denomination % entry.denomination === 0,
+  )
+}
+
+function takeLargestFirst(amountDue, supply) {
+  let remaining = amountDue
+  return supply.map(({ denomination, count }) => {
+    const usedCount = Math.min(count, Math.floor(remaining / denomination))
+    remaining -= usedCount * denomination
+    return usedCount
+  })
 }
 
 function getStepLimit(amountDue, denominationCount) {

@@ -103,6 +103,24 @@ describe('calculateChange', () => {
     )
   })
 
+  test('equals brute force when each denomination divides the next', () => {
+    const denomination = fc.constantFrom(2, 4, 12, 24, 120, 360)
+    const drawers = buildDrawerArbitrary(denomination, { maxKeys: 6, maxCount: 5 })
+    fc.assert(
+      fc.property(fc.nat(900), drawers, (amountDue, drawerCounts) => {
+        const best = solveByBruteForce(amountDue, listPieces(drawerCounts))
+
+        const { changeCounts } = calculateChange(amountDue, drawerCounts)
+
+        expect(summarizeChange(amountDue, drawerCounts, changeCounts)).toEqual({
+          ...best,
+          isAvailable: true,
+        })
+      }),
+      PROPERTY_OPTIONS,
+    )
+  })
+
   test('solves 20 odd denominations at the count and amount limits', () => {
     const drawerCounts = Object.fromEntries(
       Array.from({ length: 20 }, (_, index) => [1001 + 2 * index, MAX_PIECES_PER_COUNT]),

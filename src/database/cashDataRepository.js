@@ -4,7 +4,7 @@ import { selectCashMovements } from './cashMovementRepository'
 import { selectDrawerCounts, selectFloatCounts } from './drawerRepository'
 import { selectRecord, selectRecords } from './records'
 import { selectSales } from './saleRepository'
-import { selectSellData } from './sellDataRepository'
+import { selectCashState } from './sellDataRepository'
 
 // One row per run of cash sales that no count, cash movement or change of day interrupts.
 // A refunded sale still counts: its cash leaves through the refund's own cash movement.
@@ -17,6 +17,10 @@ const CASH_SALE_GROUPS_SQL = `
     (SELECT MAX(sequence) FROM floatCounts WHERE eventId = ?1 AND sequence < sales.sequence),
     (SELECT MAX(sequence) FROM cashMovements WHERE eventId = ?1 AND sequence < sales.sequence)`
 
+const VISIBLE_PRICES_SQL = `
+  SELECT price FROM variants JOIN products ON products.id = productId
+  WHERE eventId = ? AND NOT isHidden ORDER BY products.sortOrder, variants.sortOrder`
+
 const HAS_SALES_SQL = 'SELECT EXISTS (SELECT 1 FROM sales WHERE eventId = ?) AS hasSales'
 
 /**
@@ -25,7 +29,8 @@ const HAS_SALES_SQL = 'SELECT EXISTS (SELECT 1 FROM sales WHERE eventId = ?) AS 
  */
 export function getCashData(database, eventId) {
   return database.read(async (connection) => {
-    const { drawerCounts, typicalTotal, variants } = await selectSellData(connection, eventId)
+    const variants = await selectRecords(connection, VISIBLE_PRICES_SQL, [eventId])
+    const { drawerCounts, typicalTotal } = await selectCashState(connection, eventId, variants)
     const { hasSales } = await selectRecord(connection, HAS_SALES_SQL, [eventId])
     const floatCounts = await selectFloatCounts(connection, eventId)
     const timeline = buildDrawerTimeline({

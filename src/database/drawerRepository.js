@@ -1,6 +1,5 @@
 // The drawer, derived from the latest count and the sales and cash movements after it.
-import { addCounts, subtractCounts, sumCounts } from '../domain/denominationCounts'
-import { getSaleNetCounts } from '../domain/payment'
+import { sumCounts } from '../domain/denominationCounts'
 import { RuleError } from '../domain/RuleError'
 import { floatCountSchema } from '../domain/schemas/cash'
 import { parseOrThrow } from '../domain/schemas/fields'
@@ -14,17 +13,33 @@ import {
   updateRecord,
 } from './records'
 
-// Sales repeat a small set of tender and change combinations, so grouping returns few rows.
+// One statement, because every sale reads the drawer twice and each statement is several native
+// calls. Sales repeat a small set of tender and change combinations, so grouping parses few maps.
 // A refunded sale still counts: its cash leaves through the refund's own cash movement.
-const SALE_PIECES_SQL = `
-  SELECT tenderedCounts, changeCounts, COUNT(*) AS saleCount
-  FROM sales INDEXED BY salesByPieces
-  WHERE eventId = ? AND sequence > ? AND sequence < ? AND voidKind IS NOT 'mistake'
-  GROUP BY tenderedCounts, changeCounts`
-
-const MOVEMENT_PIECES_SQL = `
-  SELECT inCounts, outCounts FROM cashMovements
-  WHERE eventId = ? AND sequence > ? AND sequence < ? AND NOT isVoided`
+const DRAWER_COUNTS_SQL = `
+  WITH latestCount AS (
+    SELECT sequence AS countSequence, counts FROM floatCounts
+    WHERE eventId = ?1 AND sequence < ?2 ORDER BY sequence DESC LIMIT 1
+  ),
+  flows (inCounts, outCounts, repeatCount) AS (
+    SELECT counts, '{}', 1 FROM latestCount
+    UNION ALL
+    SELECT tenderedCounts, changeCounts, COUNT(*) FROM sales INDEXED BY salesByPieces
+    WHERE eventId = ?1 AND sequence > (SELECT countSequence FROM latestCount) AND sequence < ?2
+      AND voidKind IS NOT 'mistake'
+    GROUP BY tenderedCounts, changeCounts
+    UNION ALL
+    SELECT inCounts, outCounts, 1 FROM cashMovements
+    WHERE eventId = ?1 AND sequence > (SELECT countSequence FROM latestCount) AND sequence < ?2
+      AND NOT isVoided
+  )
+  SELECT denomination, SUM(countDelta) AS pieceCount
+  FROM (
+    SELECT key AS denomination, value * repeatCount AS countDelta FROM flows, json_each(inCounts)
+    UNION ALL
+    SELECT key, -value * repeatCount FROM flows, json_each(outCounts)
+  )
+  GROUP BY denomination HAVING pieceCount <> 0`
 
 /** Returns the sequence number for the event's next count, sale or cash movement. */
 export async function selectNextSequence(connection, eventId) {
@@ -46,22 +61,8 @@ export async function selectDrawerCounts(
   eventId,
   beforeSequence = Number.MAX_SAFE_INTEGER,
 ) {
-  const latestCount = await selectRecord(
-    connection,
-    'SELECT sequence, counts FROM floatCounts WHERE eventId = ? AND sequence < ? ORDER BY sequence DESC LIMIT 1',
-    [eventId, beforeSequence],
-  )
-  if (!latestCount) return {}
-
-  const range = [eventId, latestCount.sequence, beforeSequence]
-  let drawerCounts = latestCount.counts
-  for (const group of await selectRecords(connection, SALE_PIECES_SQL, range)) {
-    drawerCounts = addCounts(drawerCounts, getSaleNetCounts(group), group.saleCount)
-  }
-  for (const movement of await selectRecords(connection, MOVEMENT_PIECES_SQL, range)) {
-    drawerCounts = subtractCounts(addCounts(drawerCounts, movement.inCounts), movement.outCounts)
-  }
-  return drawerCounts
+  const rows = await selectRecords(connection, DRAWER_COUNTS_SQL, [eventId, beforeSequence])
+  return Object.fromEntries(rows.map((row) => [row.denomination, row.pieceCount]))
 }
 
 /**

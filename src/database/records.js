@@ -27,6 +27,7 @@ const JSON_COLUMNS = new Set([
   'changeCounts',
   'inCounts',
   'outCounts',
+  'lines',
 ])
 const BOOLEAN_COLUMN_PATTERN = /^(is|has)[A-Z]/
 const PARENT_COLUMNS = ['eventId', 'productId']

@@ -60,7 +60,7 @@ export function selectItemGroups(connection, eventIds, groupColumn) {
          SUM(qty) AS soldQty, SUM(lineTotal) AS revenue, SUM(qty * unitCost) AS costOfGoods
        FROM sales JOIN saleLines ON saleId = sales.id
        WHERE eventId IN (SELECT value FROM json_each(?)) AND voidKind IS NULL
-       GROUP BY ${groupColumn}, variantId, customName
+       GROUP BY variantId, customName, ${groupColumn}
      ) AS itemGroups
        LEFT JOIN variants ON variants.id = variantId
        LEFT JOIN products ON products.id = productId

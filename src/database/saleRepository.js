@@ -1,5 +1,5 @@
 // Sales and their lines.
-import { groupBy, sumBy } from '../domain/collections'
+import { sumBy } from '../domain/collections'
 import { settlePayment } from '../domain/payment'
 import { RuleError } from '../domain/RuleError'
 import { saleLinesSchema } from '../domain/schemas/cash'
@@ -17,34 +17,28 @@ import {
   updateRecord,
 } from './records'
 
-/** Returns the event's sales without lines, newest first, voided ones included. */
-export function selectSaleRecords(connection, eventId) {
-  return selectRecords(connection, 'SELECT * FROM sales WHERE eventId = ? ORDER BY sequence DESC', [
-    eventId,
-  ])
-}
+// Lines travel as one JSON cell per sale, because converting cells costs more than the query.
+const SALES_WITH_LINES_SQL = `
+  SELECT sales.*, (
+    SELECT json_group_array(json_object(
+      'variantId', variantId, 'qty', qty, 'unitPrice', unitPrice, 'unitCost', saleLines.unitCost,
+      'lineTotal', lineTotal, 'category', products.category,
+      'productName', COALESCE(products.name, customName),
+      'label', COALESCE(variants.label, customName)
+    ) ORDER BY lineIndex)
+    FROM saleLines
+      LEFT JOIN variants ON variants.id = variantId
+      LEFT JOIN products ON products.id = productId
+    WHERE saleId = sales.id
+  ) AS lines
+  FROM sales WHERE eventId = ? ORDER BY sequence DESC`
 
 /**
- * Returns selectSaleRecords with `lines`. A line has productName, label and category; for a custom
- * item both names are its customName.
+ * Returns the event's sales with `lines`, newest first, voided ones included. A line has
+ * productName, label and category; for a custom item both names are its customName.
  */
-export async function selectSales(connection, eventId) {
-  const sales = await selectSaleRecords(connection, eventId)
-  const lines = await selectRecords(
-    connection,
-    `SELECT saleId, variantId, qty, unitPrice, saleLines.unitCost, lineTotal, products.category,
-       COALESCE(products.name, customName) AS productName,
-       COALESCE(variants.label, customName) AS label
-     FROM sales
-       JOIN saleLines ON saleId = sales.id
-       LEFT JOIN variants ON variants.id = variantId
-       LEFT JOIN products ON products.id = productId
-     WHERE sales.eventId = ? ORDER BY sequence, lineIndex`,
-    [eventId],
-  )
-  const linesBySaleId = groupBy(lines, (line) => line.saleId)
-  for (const sale of sales) sale.lines = linesBySaleId.get(sale.id)
-  return sales
+export function selectSales(connection, eventId) {
+  return selectRecords(connection, SALES_WITH_LINES_SQL, [eventId])
 }
 
 export function listSales(database, eventId) {

@@ -9,7 +9,8 @@ const MEDIAN_SALE_SQL = `
   SELECT total FROM sales WHERE eventId = ?1 AND voidKind IS NULL ORDER BY total LIMIT 1
   OFFSET (SELECT (COUNT(*) - 1) / 2 FROM sales WHERE eventId = ?1 AND voidKind IS NULL)`
 
-async function selectCashState(connection, eventId, variants) {
+/** Returns { drawerCounts, typicalTotal }. variants holds the visible ones, each with a price. */
+export async function selectCashState(connection, eventId, variants) {
   const medianSale = await selectRecord(connection, MEDIAN_SALE_SQL, [eventId])
   return {
     drawerCounts: await selectDrawerCounts(connection, eventId),

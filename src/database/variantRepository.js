@@ -12,8 +12,8 @@ const VARIANTS_SQL = `
     products.category,
     products.photoId AS productPhotoId,
     openingQty + restockedQty AS availableQty,
-    (SELECT COALESCE(SUM(qty), 0) FROM saleLines JOIN sales ON sales.id = saleId
-      WHERE variantId = variants.id AND voidKind IS NULL) AS soldQty,
+    (SELECT COALESCE(SUM(qty), 0) FROM saleLines WHERE variantId = variants.id
+      AND saleId NOT IN (SELECT id FROM sales WHERE voidKind IS NOT NULL)) AS soldQty,
     (SELECT COALESCE(SUM(qty), 0) FROM writeOffs WHERE variantId = variants.id) AS writtenOffQty,
     EXISTS (SELECT 1 FROM saleLines WHERE variantId = variants.id) AS hasSales
   FROM variants JOIN products ON products.id = variants.productId`

@@ -106,6 +106,8 @@ CREATE TABLE sales (
 -- Covering indexes: the median total, the event totals and the drawer never read the table.
 CREATE INDEX salesByTotal ON sales (eventId, voidKind, total, costOfGoods);
 CREATE INDEX salesByPieces ON sales (eventId, tenderedCounts, changeCounts, sequence, voidKind);
+-- Few sales are voided, so excluding these is cheaper than looking up the sale of every line.
+CREATE INDEX voidedSales ON sales (voidKind, id) WHERE voidKind IS NOT NULL;
 
 -- variantId uses NO ACTION: it blocks deleting a sold variant, yet lets an event's cascade finish.
 CREATE TABLE saleLines (

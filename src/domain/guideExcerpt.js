@@ -26,12 +26,13 @@ function truncateEnd(sentence) {
 }
 
 /**
- * Returns the first sentence of plate.body that holds one of matchedTerms, or else its opening
- * sentence, in at most 110 characters.
+ * Returns the first sentence of plate.body that holds one of matchedTerms, in at most 110 characters.
+ * The opening sentence, which is the answer, is used when the title matches or the body does not.
  */
 export function getPlateExcerpt(plate, matchedTerms = []) {
   const sentences = splitSentences(plate.body)
-  for (const sentence of sentences) {
+  const isTitleMatch = findMatches(plate.title, matchedTerms).length > 0
+  for (const sentence of isTitleMatch ? sentences.slice(0, 1) : sentences) {
     const [match] = findMatches(sentence, matchedTerms)
     if (match) return truncateEnd(truncateStart(sentence, match.index))
   }

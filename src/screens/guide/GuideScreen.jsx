@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import AppList from '../../components/AppList'
 import AppText from '../../components/AppText'
+import ChoiceChips from '../../components/ChoiceChips'
 import FilterChips from '../../components/FilterChips'
 import Screen from '../../components/Screen'
 import SearchField from '../../components/SearchField'
@@ -10,6 +11,7 @@ import { GUIDE_TOPICS } from '../../constants/guide'
 import { SPACING } from '../../constants/theme'
 import { GUIDE_PLATES } from '../../domain/guidePlates'
 import { searchPlates } from '../../domain/guideSearch'
+import { useLayout } from '../../hooks/useLayout'
 import NoPlatesFound from './NoPlatesFound'
 import PlateCard from './PlateCard'
 
@@ -27,6 +29,9 @@ export default function GuideScreen({ navigation }) {
   const [query, setQuery] = useState('')
   const [topic, setTopic] = useState(null)
   const listRef = useRef(null)
+  const { isWide, isShort } = useLayout()
+  // A tablet has the height to wrap the topics, so that none is scrolled out of view.
+  const TopicChips = isWide && !isShort ? ChoiceChips : FilterChips
   const results = searchPlates({ query, topic })
 
   useEffect(() => {
@@ -41,7 +46,7 @@ export default function GuideScreen({ navigation }) {
   const toolbar = (
     <>
       <SearchField placeholder="Search the guide" value={query} onChangeText={setQuery} />
-      <FilterChips label="Topic" options={TOPIC_OPTIONS} value={topic} onChange={setTopic} />
+      <TopicChips label="Topic" options={TOPIC_OPTIONS} value={topic} onChange={setTopic} />
     </>
   )
 

@@ -50,10 +50,11 @@ const VARIANT = /^Moth Garden · A5 Print/
 const WRITE_OFF = [VARIANT, 'Write off']
 const DEALS = /^Deals/
 const EXTREME = { sample: 'extreme' }
+const PLANNING = { eventName: 'Spring Zine Fest' }
 
 export const scenes = [
   buildScene('list'),
-  buildScene('list-planning', [], { eventName: 'Spring Zine Fest' }),
+  buildScene('list-planning', [], PLANNING),
   buildScene('list-closed', [], { eventName: 'Holiday Makers' }),
   buildScene('list-extreme', [], EXTREME),
   buildScene('list-search', [(page) => fillField(page, 'Find a product', 'sticker')]),
@@ -70,8 +71,14 @@ export const scenes = [
   buildScene('product-add-another', ['Add a product', fillProduct, 'Save and add another']),
   buildScene('product-new-variant', ['Add a product', fillProduct, 'Add a variant']),
   buildScene('product-edit', ['Edit Moth Garden']),
+  buildScene('product-joins-deal', ['Edit Sticker', 'Add a variant']),
   buildScene('product-variant-options', [/^Moth Garden · A3/, 'Edit', 'More options']),
   buildScene('product-has-sales', ['Edit Moth Garden', 'Delete product']),
+  buildScene(
+    'product-remove-written-off',
+    [...WRITE_OFF, 'Write off', VARIANT, 'Edit', /^Remove A5/],
+    PLANNING,
+  ),
   buildScene('product-extreme', [/^The Extraordinarily.*Framed/, 'Edit'], EXTREME),
   buildScene('copy', [
     'Edit Koi Pond',

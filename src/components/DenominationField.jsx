@@ -1,11 +1,10 @@
 // Chooses the bills and coins of a cash box from a currency's presets, or by a typed amount.
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { MAX_CONTENT_WIDTH, SPACING } from '../constants/theme'
 import { denominationSchema, denominationsSchema } from '../domain/schemas/fields'
 import { createMoneyTextSchema } from '../domain/schemas/formFields'
-import { useLayout } from '../hooks/useLayout'
 import AddValueSheet from './AddValueSheet'
 import Button from './Button'
 import DenominationToggle from './DenominationToggle'
@@ -16,11 +15,12 @@ const CELL_PADDING_WIDTH = 46
 const DIGIT_WIDTH = 10
 const MIN_LABEL_LENGTH = 4
 
-/** Returns how many equal cells fit windowWidth when each must hold the longest of labels. */
-function countColumns(windowWidth, labels) {
+/** Returns how many equal cells fit the window when each must hold the longest of labels. */
+function countColumns({ width, fontScale }, labels) {
   const labelLength = Math.max(MIN_LABEL_LENGTH, ...labels.map((label) => label.length))
-  const gridWidth = Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * SPACING.lg
-  return Math.floor(gridWidth / (CELL_PADDING_WIDTH + labelLength * DIGIT_WIDTH))
+  const gridWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACING.lg
+  const cellWidth = CELL_PADDING_WIDTH + labelLength * DIGIT_WIDTH * fontScale
+  return Math.max(1, Math.floor(gridWidth / cellWidth))
 }
 
 function sortAscending(denominations) {
@@ -40,8 +40,8 @@ export default function DenominationField({
   const options = sortAscending(
     new Set([...currency.defaultDenominations, ...currency.optionalDenominations, ...value]),
   )
-  const columnCount = countColumns(useLayout().width, options.map(money.formatDenomination))
-  // The width is a minimum, so that a cell grows with large text. The 0.1 absorbs pixel rounding.
+  const columnCount = countColumns(useWindowDimensions(), options.map(money.formatDenomination))
+  // The width is a minimum, so that a label wider than the estimate still fits. The 0.1 absorbs pixel rounding.
   const cellStyle = [styles.cell, { minWidth: `${100 / columnCount - 0.1}%` }]
   const hint =
     lockedDenominations.length > 0

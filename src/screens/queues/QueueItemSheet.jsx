@@ -5,7 +5,7 @@ import FormNumberField from '../../components/FormNumberField'
 import FormTextField from '../../components/FormTextField'
 import Notice from '../../components/Notice'
 import Sheet from '../../components/Sheet'
-import { SPACING } from '../../constants/theme'
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme'
 import { useDialog } from '../../context/DialogContext'
 import { useSnackbar } from '../../context/SnackbarContext'
 import { deleteQueueItem, restoreQueueItem, updateQueueItem } from '../../database/queueRepository'
@@ -75,6 +75,7 @@ export default function QueueItemSheet({ item, index, itemCount, onMove, onClose
         multiline
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
+        inputStyle={styles.textInput}
       />
       {item.variant ? (
         <FormNumberField
@@ -110,6 +111,7 @@ export default function QueueItemSheet({ item, index, itemCount, onMove, onClose
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  textInput: { minHeight: MIN_TOUCH_SIZE },
   fill: { flexGrow: 1 },
   move: { flexGrow: 1, gap: SPACING.xs, paddingHorizontal: SPACING.sm },
 })

@@ -13,10 +13,10 @@ import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useMutation } from '../../hooks/useMutation'
 import { QUEUE_LABELS } from './queueText'
 
-export default function QuickAdd({ queue, onAdded }) {
+/** text and setText are state of the parent, so that they outlast a rotation, which moves the field. */
+export default function QuickAdd({ queue, text, setText, onAdded }) {
   const { event } = useEvent()
   const { colors } = useTheme()
-  const [text, setText] = useState('')
   const [isFocused, setIsFocused] = useState(false)
   const { run, errorMessage, clearError } = useMutation(addQueueItems)
   useAnnouncement(errorMessage)

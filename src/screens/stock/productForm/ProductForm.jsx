@@ -14,6 +14,7 @@ import { useSnackbar } from '../../../context/SnackbarContext'
 import { saveProduct } from '../../../database/productRepository'
 import { useAnnouncement } from '../../../hooks/useAnnouncement'
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard'
+import { useLayout } from '../../../hooks/useLayout'
 import { useRecordForm } from '../../../hooks/useRecordForm'
 import CategoryField from './CategoryField'
 import DeleteProductButton from './DeleteProductButton'
@@ -36,6 +37,7 @@ export default function ProductForm({
   const { id, defaultValues, product, previousName } = draft
   const { event, money } = useEvent()
   const showSnackbar = useSnackbar()
+  const { isLandscapePhone } = useLayout()
   const scrollRef = useRef(null)
   const { form, submit, isDirty, isSaving, errorMessage } = useRecordForm({
     schema: createProductFormSchema(money),
@@ -69,6 +71,15 @@ export default function ProductForm({
   }
 
   const categoryField = <CategoryField form={form} products={products} />
+  // In landscape a pinned button and the keyboard together would cover the focused field.
+  const addAnotherButton = !product && (
+    <Button
+      variant="secondary"
+      label="Save and add another"
+      isDisabled={isSaving}
+      onPress={() => submitProduct(() => onAddAnother(form.getValues()))}
+    />
+  )
 
   return (
     <FormScreen
@@ -84,16 +95,7 @@ export default function ProductForm({
       isSaving={isSaving}
       errorMessage={errorMessage}
       scrollRef={scrollRef}
-      footer={
-        !product && (
-          <Button
-            variant="secondary"
-            label="Save and add another"
-            isDisabled={isSaving}
-            onPress={() => submitProduct(() => onAddAnother(form.getValues()))}
-          />
-        )
-      }
+      footer={!isLandscapePhone && addAnotherButton}
     >
       <View style={styles.nameRow}>
         <PhotoButton form={form} subject="product" />
@@ -131,6 +133,7 @@ export default function ProductForm({
         aria-label="Add a variant"
         onPress={variantList.addVariant}
       />
+      {isLandscapePhone && addAnotherButton}
       <GuideLink plateId={LINKED_PLATE_IDS.pricing} label="How to set a price" />
       {product && <DeleteProductButton product={product} onDone={() => leaveScreen()} />}
     </FormScreen>

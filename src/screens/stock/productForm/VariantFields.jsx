@@ -16,6 +16,7 @@ export default function VariantFields({ form, index, hasLabel }) {
           name={`${path}.label`}
           nextName={`${path}.price`}
           label="Variant name"
+          placeholder="Its size or design"
           autoCapitalize="words"
         />
       )}

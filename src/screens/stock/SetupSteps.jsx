@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import AppText from '../../components/AppText'
 import Card from '../../components/Card'
 import Icon from '../../components/Icon'
-import { RADII, SPACING } from '../../constants/theme'
+import { RADII } from '../../constants/theme'
 import { useStyles } from '../../hooks/useStyles'
 
 const STEP_NAMES = ['Add stock', 'Count the float', 'Sell']

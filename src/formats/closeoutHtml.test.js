@@ -94,6 +94,23 @@ test('unused additions have no table', async () => {
   ])
 })
 
+describe('a drawer that was never recounted', () => {
+  test('is not called balanced', async () => {
+    const html = await buildHtml(await createOpenEvent())
+
+    expect(readReportTable(html, 'Drawer counts').at(-1).at(-1)).toBe('Not recounted')
+  })
+
+  test('has its total labelled as expected', async () => {
+    const html = await buildHtml(await createOpenEvent())
+
+    expect(readReportTable(html, 'Cash reconciliation').at(-1)).toEqual([
+      'Expected in the drawer',
+      '30.00',
+    ])
+  })
+})
+
 test('an event with no records has dashes and no invalid value', async () => {
   const database = await createTestDatabase()
   const eventId = await createEvent(database, { sellingHoursPerDay: 0 })

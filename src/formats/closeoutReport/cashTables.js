@@ -54,6 +54,10 @@ export function renderCashMovementTable({ cashMovements: records }, money) {
   })
 }
 
+function isRecounted({ lastCount }) {
+  return lastCount.kind !== 'opening'
+}
+
 export function renderCountTable({ drawer }, money) {
   if (drawer === null) return null
   const formatUnlessOpening = (count, text) => (count.kind === 'opening' ? '' : text)
@@ -71,7 +75,7 @@ export function renderCountTable({ drawer }, money) {
       createNumberColumn(
         'Difference',
         (count) => formatUnlessOpening(count, describeDifference(count.difference, money)),
-        describeDifference(drawer.differenceTotal, money),
+        isRecounted(drawer) ? describeDifference(drawer.differenceTotal, money) : 'Not recounted',
       ),
     ],
   })
@@ -93,11 +97,13 @@ export function renderReconciliationTable({ drawer, cashRevenue, tipTotal, cashM
     { label: 'Cash sales', amount: cashRevenue },
     ...optionalRows.filter((row) => row.amount !== 0),
   ]
+  const isTotalCounted = isRecounted(drawer) && drawer.lastCount.total === drawer.expectedTotal
+  const totalLabel = isTotalCounted ? 'Cash in the drawer' : 'Expected in the drawer'
   return renderTable({
     title: 'Cash reconciliation',
     records,
     columns: [
-      createTextColumn('Source', (row) => row.label, 'Cash in the drawer'),
+      createTextColumn('Source', (row) => row.label, totalLabel),
       bindSumColumn(records, money.formatAmount)('Amount', getAmount),
     ],
   })

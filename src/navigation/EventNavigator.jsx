@@ -6,21 +6,24 @@ import Screen from '../components/Screen'
 import { EventProvider } from '../context/EventContext'
 import { getEvent } from '../database/eventRepository'
 import { useQuery } from '../hooks/useQuery'
-import CashMovementScreen from '../screens/cash/CashMovementScreen'
-import CloseoutScreen from '../screens/closeout/CloseoutScreen'
-import FinalCountScreen from '../screens/cash/FinalCountScreen'
-import ImportStockScreen from '../screens/data/ImportStockScreen'
-import EditEventScreen from '../screens/events/EditEventScreen'
-import ExpenseFormScreen from '../screens/expenses/ExpenseFormScreen'
-import SalesHistoryScreen from '../screens/history/SalesHistoryScreen'
-import CopyProductsScreen from '../screens/stock/CopyProductsScreen'
-import DealFormScreen from '../screens/stock/DealFormScreen'
-import DealsScreen from '../screens/stock/DealsScreen'
-import ProductFormScreen from '../screens/stock/ProductFormScreen'
 import EventTabs from './EventTabs'
 import { STACK_SCREEN_OPTIONS } from './stackScreenOptions'
 
 const Stack = createNativeStackNavigator()
+
+const SCREEN_LOADERS = {
+  EditEvent: () => require('../screens/events/EditEventScreen').default,
+  ProductForm: () => require('../screens/stock/ProductFormScreen').default,
+  CopyProducts: () => require('../screens/stock/CopyProductsScreen').default,
+  ImportStock: () => require('../screens/data/ImportStockScreen').default,
+  Deals: () => require('../screens/stock/DealsScreen').default,
+  DealForm: () => require('../screens/stock/DealFormScreen').default,
+  SalesHistory: () => require('../screens/history/SalesHistoryScreen').default,
+  CashMovement: () => require('../screens/cash/CashMovementScreen').default,
+  ExpenseForm: () => require('../screens/expenses/ExpenseFormScreen').default,
+  Closeout: () => require('../screens/closeout/CloseoutScreen').default,
+  FinalCount: () => require('../screens/cash/FinalCountScreen').default,
+}
 
 // A sale changes no field of its event.
 function keepEvent(database, event) {
@@ -48,17 +51,9 @@ export default function EventNavigator({ navigation, route }) {
     <EventProvider event={query.data}>
       <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Screen name="Hub" component={EventTabs} />
-        <Stack.Screen name="EditEvent" component={EditEventScreen} />
-        <Stack.Screen name="ProductForm" component={ProductFormScreen} />
-        <Stack.Screen name="CopyProducts" component={CopyProductsScreen} />
-        <Stack.Screen name="ImportStock" component={ImportStockScreen} />
-        <Stack.Screen name="Deals" component={DealsScreen} />
-        <Stack.Screen name="DealForm" component={DealFormScreen} />
-        <Stack.Screen name="SalesHistory" component={SalesHistoryScreen} />
-        <Stack.Screen name="CashMovement" component={CashMovementScreen} />
-        <Stack.Screen name="ExpenseForm" component={ExpenseFormScreen} />
-        <Stack.Screen name="Closeout" component={CloseoutScreen} />
-        <Stack.Screen name="FinalCount" component={FinalCountScreen} />
+        {Object.entries(SCREEN_LOADERS).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
+        ))}
       </Stack.Navigator>
     </EventProvider>
   )

@@ -7,24 +7,38 @@ import { useEvent } from '../context/EventContext'
 import { useTheme } from '../context/ThemeContext'
 import { useLayout } from '../hooks/useLayout'
 import { useStyles } from '../hooks/useStyles'
-import CashScreen from '../screens/cash/CashScreen'
-import ExpensesScreen from '../screens/expenses/ExpensesScreen'
 import HubHeader from '../screens/hub/HubHeader'
-import NumbersScreen from '../screens/numbers/NumbersScreen'
-import QueuesScreen from '../screens/queues/QueuesScreen'
-import SellScreen from '../screens/sell/SellScreen'
-import StockScreen from '../screens/stock/StockScreen'
 import TabIcon from './TabIcon'
 
 const Tabs = createBottomTabNavigator()
 
 const TABS = [
-  { name: 'Stock', icon: 'package', component: StockScreen },
-  { name: 'Sell', icon: 'tag', component: SellScreen },
-  { name: 'Cash', icon: 'inbox', component: CashScreen },
-  { name: 'Expenses', icon: 'file-text', component: ExpensesScreen },
-  { name: 'Queues', icon: 'check-square', component: QueuesScreen },
-  { name: 'Numbers', icon: 'bar-chart-2', component: NumbersScreen },
+  {
+    name: 'Stock',
+    icon: 'package',
+    getComponent: () => require('../screens/stock/StockScreen').default,
+  },
+  { name: 'Sell', icon: 'tag', getComponent: () => require('../screens/sell/SellScreen').default },
+  {
+    name: 'Cash',
+    icon: 'inbox',
+    getComponent: () => require('../screens/cash/CashScreen').default,
+  },
+  {
+    name: 'Expenses',
+    icon: 'file-text',
+    getComponent: () => require('../screens/expenses/ExpensesScreen').default,
+  },
+  {
+    name: 'Queues',
+    icon: 'check-square',
+    getComponent: () => require('../screens/queues/QueuesScreen').default,
+  },
+  {
+    name: 'Numbers',
+    icon: 'bar-chart-2',
+    getComponent: () => require('../screens/numbers/NumbersScreen').default,
+  },
 ]
 const INITIAL_TAB_BY_STATUS = { planning: 'Stock', open: 'Sell', closed: 'Numbers' }
 const STACKED_BAR_HEIGHT = 56
@@ -55,11 +69,11 @@ export default function EventTabs() {
           tabBarStyle: [styles.bar, { height: barHeight }],
         }}
       >
-        {TABS.map(({ name, icon, component }) => (
+        {TABS.map(({ name, icon, getComponent }) => (
           <Tabs.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             options={{
               tabBarButtonTestID: `tab-${name}`,
               tabBarIcon: ({ color, focused }) => (

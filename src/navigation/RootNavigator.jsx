@@ -2,18 +2,22 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useTheme } from '../context/ThemeContext'
-import RestoreScreen from '../screens/data/RestoreScreen'
 import EventsScreen from '../screens/events/EventsScreen'
-import NewEventScreen from '../screens/events/NewEventScreen'
-import GuideScreen from '../screens/guide/GuideScreen'
-import PlateScreen from '../screens/guide/PlateScreen'
-import EventDefaultsScreen from '../screens/settings/EventDefaultsScreen'
-import SettingsScreen from '../screens/settings/SettingsScreen'
-import YearScreen from '../screens/year/YearScreen'
-import EventNavigator from './EventNavigator'
 import { STACK_SCREEN_OPTIONS } from './stackScreenOptions'
 
 const Stack = createNativeStackNavigator()
+
+// A screen's modules are evaluated when it is first shown, which keeps them out of the launch.
+const SCREEN_LOADERS = {
+  NewEvent: () => require('../screens/events/NewEventScreen').default,
+  Event: () => require('./EventNavigator').default,
+  Year: () => require('../screens/year/YearScreen').default,
+  Guide: () => require('../screens/guide/GuideScreen').default,
+  Plate: () => require('../screens/guide/PlateScreen').default,
+  Settings: () => require('../screens/settings/SettingsScreen').default,
+  EventDefaults: () => require('../screens/settings/EventDefaultsScreen').default,
+  Restore: () => require('../screens/data/RestoreScreen').default,
+}
 
 export default function RootNavigator() {
   const { colors, isDark } = useTheme()
@@ -24,14 +28,9 @@ export default function RootNavigator() {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Screen name="Events" component={EventsScreen} />
-        <Stack.Screen name="NewEvent" component={NewEventScreen} />
-        <Stack.Screen name="Event" component={EventNavigator} />
-        <Stack.Screen name="Year" component={YearScreen} />
-        <Stack.Screen name="Guide" component={GuideScreen} />
-        <Stack.Screen name="Plate" component={PlateScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="EventDefaults" component={EventDefaultsScreen} />
-        <Stack.Screen name="Restore" component={RestoreScreen} />
+        {Object.entries(SCREEN_LOADERS).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   )

@@ -26,6 +26,18 @@ test('Retry opens the database again', async () => {
   expect(await screen.findByRole('heading', { name: 'Events' })).toBeOnTheScreen()
 })
 
+test('a second mount reuses the open database', async () => {
+  const services = createFakeServices({ openDatabase: jest.fn(async () => createTestConnection()) })
+  render(<App services={services} />)
+  await screen.findByText('No events yet')
+  screen.unmount()
+
+  render(<App services={services} />)
+  await screen.findByText('No events yet')
+
+  expect(services.openDatabase).toHaveBeenCalledTimes(1)
+})
+
 test('a database from a newer version asks for an update', async () => {
   const connection = createTestConnection()
   await connection.execAsync('PRAGMA user_version = 999')

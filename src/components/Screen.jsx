@@ -1,11 +1,12 @@
 // The frame of a screen: safe areas, header, keyboard avoidance, scrolling and a pinned footer.
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { useContext } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { READABLE_WIDTH, SPACING } from '../constants/theme'
 import { useStyles } from '../hooks/useStyles'
+import AppScrollView from './AppScrollView'
 import KeyboardAvoider from './KeyboardAvoider'
 import ScreenHeader from './ScreenHeader'
 
@@ -54,14 +55,13 @@ export default function Screen({
       <KeyboardAvoider>
         {toolbar ? <View style={[styles.toolbar, widthStyle]}>{toolbar}</View> : null}
         {isScrollable ? (
-          <ScrollView
+          <AppScrollView
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
             style={styles.content}
             contentContainerStyle={[styles.scrollContent, widthStyle, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </AppScrollView>
         ) : (
           <View style={[styles.content, widthStyle, contentStyle]}>{children}</View>
         )}

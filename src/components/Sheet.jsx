@@ -1,10 +1,11 @@
 // A bottom sheet with a title, scrolling content and an optional pinned footer.
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { RADII, READABLE_WIDTH, SPACING } from '../constants/theme'
 import { useAnnouncement } from '../hooks/useAnnouncement'
 import { useStyles } from '../hooks/useStyles'
+import AppScrollView from './AppScrollView'
 import AppText from './AppText'
 import IconButton from './IconButton'
 import Overlay from './Overlay'
@@ -29,9 +30,15 @@ export default function Sheet({
   useAnnouncement(isVisible ? title : null)
   if (!isVisible) return null
 
+  const insetStyle = {
+    paddingTop: insets.top + SPACING.md,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  }
+
   return (
     <Overlay onClose={onClose}>
-      <View style={[styles.frame, { paddingTop: insets.top + SPACING.md }]}>
+      <View style={[styles.frame, insetStyle]}>
         <SlideIn
           offset={120}
           role="dialog"
@@ -52,12 +59,9 @@ export default function Sheet({
             <IconButton icon="x" label="Close" tone="secondary" onPress={onClose} />
           </View>
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, contentStyle]}
-            >
+            <AppScrollView contentContainerStyle={[styles.content, contentStyle]}>
               {children}
-            </ScrollView>
+            </AppScrollView>
           ) : (
             <View style={[styles.fill, contentStyle]}>{children}</View>
           )}
@@ -81,11 +85,12 @@ const createStyles = (colors) =>
     fill: { flex: 1 },
     header: {
       flexDirection: 'row',
-      alignItems: 'center',
+      alignItems: 'flex-start',
       padding: SPACING.sm,
       paddingLeft: SPACING.lg,
     },
-    titles: { flex: 1, paddingTop: SPACING.xs },
+    // The top padding aligns the title's first line with the close button.
+    titles: { flex: 1, gap: 2, paddingTop: SPACING.sm + 2, paddingBottom: SPACING.sm },
     content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
     footer: {
       gap: SPACING.sm,

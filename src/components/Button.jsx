@@ -9,7 +9,7 @@ import Icon from './Icon'
 import PressableScale from './PressableScale'
 
 /**
- * variant is 'primary', 'dark', 'secondary', 'outline', 'text' or 'destructive'.
+ * variant is 'primary', 'dark', 'secondary', 'outline', 'plain', 'text' or 'destructive'.
  * size is 'small', 'medium' or 'large'. detail is smaller text after the label.
  */
 export default function Button({

@@ -7,13 +7,7 @@ import Notice from './Notice'
 import Screen from './Screen'
 
 /** Without onSave there is no Save button. Other props pass to Screen. */
-export default function FormScreen({
-  onSave,
-  saveLabel = 'Save',
-  isSaving = false,
-  errorMessage,
-  ...screenProps
-}) {
+export default function FormScreen({ onSave, isSaving = false, errorMessage, ...screenProps }) {
   return (
     <Screen
       isScrollable
@@ -21,7 +15,7 @@ export default function FormScreen({
         onSave && (
           <Button
             size="small"
-            label={saveLabel}
+            label="Save"
             isPending={isSaving}
             onPress={onSave}
             style={styles.save}

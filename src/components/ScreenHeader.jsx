@@ -6,7 +6,7 @@ import { HEADER_HEIGHT, SPACING } from '../constants/theme'
 import AppText from './AppText'
 import IconButton from './IconButton'
 
-/** subtitle and right are nodes. isRoot gives a large title and no back button. */
+/** subtitle is a string or an AppText, and right is a node. isRoot gives a large title and no back button. */
 export default function ScreenHeader({ title, subtitle, right, isRoot = false, onBack, style }) {
   const navigation = useNavigation()
   return (
@@ -28,7 +28,11 @@ export default function ScreenHeader({ title, subtitle, right, isRoot = false, o
         >
           {title}
         </AppText>
-        {subtitle}
+        {subtitle ? (
+          <AppText variant="caption" tone="secondary" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : null}
       </View>
       {right ? <View style={styles.actions}>{right}</View> : null}
     </View>

@@ -1,4 +1,4 @@
-// The local date, kept current across midnight.
+// The local date of the device.
 import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 import { toLocalDate } from '../domain/dates'

@@ -12,21 +12,12 @@ import Card from './Card'
 import Overlay from './Overlay'
 import SlideIn from './SlideIn'
 
-/**
- * Calls onResolve with the value of the pressed option, or with null when cancelled.
- * isPressGuarded ignores the presses of a double tap that opened the dialog.
- */
-export default function Dialog({
-  title,
-  message,
-  options,
-  cancelLabel = 'Cancel',
-  isPressGuarded = false,
-  onResolve,
-}) {
+/** Calls onResolve with the value of the pressed option, or with null when cancelled. */
+export default function Dialog({ title, message, options, cancelLabel = 'Cancel', onResolve }) {
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
-  const isGuarded = usePressGuard(isPressGuarded || null)
+  // An option can appear under the finger that opened the dialog.
+  const isGuarded = usePressGuard(true)
   useAnnouncement([title, message].filter(Boolean).join(' '))
 
   return (

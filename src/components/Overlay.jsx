@@ -5,6 +5,7 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native'
 
 import { ForwardedProvider, Portal } from '../context/OverlayContext'
 import { useAndroidBackButton } from '../hooks/useAndroidBackButton'
+import { usePressGuard } from '../hooks/usePressGuard'
 import { useStyles } from '../hooks/useStyles'
 import KeyboardAvoider from './KeyboardAvoider'
 
@@ -29,6 +30,22 @@ export default function Overlay({ onClose, children }) {
   )
 }
 
+// The second half of a double tap that opened the overlay must not close it again.
+function Scrim({ onPress }) {
+  const styles = useStyles(createStyles)
+  const isGuarded = usePressGuard(true)
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      testID="scrim"
+      disabled={isGuarded}
+      onPress={onPress}
+      style={styles.scrim}
+    />
+  )
+}
+
 function ModalLayer({ onClose, children }) {
   const styles = useStyles(createStyles)
 
@@ -42,7 +59,7 @@ function ModalLayer({ onClose, children }) {
   return (
     <Portal>
       <View onAccessibilityEscape={() => onClose()} style={styles.layer}>
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
+        <Scrim onPress={() => onClose()} />
         <KeyboardAvoider>{children}</KeyboardAvoider>
       </View>
     </Portal>

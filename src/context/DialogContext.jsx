@@ -10,11 +10,14 @@ const DialogContext = createContext(null)
 export function DialogProvider({ children }) {
   const [request, setRequest] = useState(null)
   const resolveRef = useRef(null)
+  const requestCountRef = useRef(0)
 
   function choose(dialogProps) {
     // A second request cancels the first, so that a double tap cannot confirm an action twice.
     resolveRef.current?.(null)
-    setRequest(dialogProps)
+    // The key remounts the dialog, so one that follows another gets its own press guard.
+    requestCountRef.current += 1
+    setRequest({ key: requestCountRef.current, dialogProps })
     return new Promise((resolve) => {
       resolveRef.current = resolve
     })
@@ -34,7 +37,9 @@ export function DialogProvider({ children }) {
     <DialogContext value={{ confirm, choose }}>
       <OverlayProvider>
         {children}
-        {request && <Dialog {...request} onResolve={resolveRequest} />}
+        {request && (
+          <Dialog key={request.key} {...request.dialogProps} onResolve={resolveRequest} />
+        )}
       </OverlayProvider>
     </DialogContext>
   )

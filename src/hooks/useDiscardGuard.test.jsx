@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { screen, userEvent } from '@testing-library/react-native'
 
+import { waitForDialogGuard } from '../../test/dialogGuard'
 import { renderControl } from '../../test/renderControl'
 import FormScreen from '../components/FormScreen'
 import Screen from '../components/Screen'
@@ -23,7 +24,11 @@ async function pressButtonsInEditedForm(buttonNames) {
       </Stack.Navigator>
     </NavigationContainer>,
   )
-  for (const name of buttonNames) await userEvent.press(await screen.findByRole('button', { name }))
+  for (const name of buttonNames) {
+    const button = await screen.findByRole('button', { name })
+    await waitForDialogGuard(button)
+    await userEvent.press(button)
+  }
 }
 
 test('Keep editing stays on the form', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { saveDeal } from '../../src/database/dealRepository'
 import { closeEvent } from '../../src/database/eventRepository'
 import { setVariantsHidden } from '../../src/database/variantRepository'
@@ -105,7 +105,7 @@ describe('chips', () => {
     await renderSell({ variant: { openingQty: 0 } })
 
     await press(PRINT_CHIP)
-    await press('Sell anyway')
+    fireEvent.press(getButton('Sell anyway'))
 
     expect(screen.getByText('Sold out')).toBeOnTheScreen()
   })

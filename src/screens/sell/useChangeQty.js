@@ -18,7 +18,6 @@ export function useChangeQty() {
       title: availableQty > 0 ? `Only ${formatInteger(availableQty)} left` : 'Sold out',
       message: `${item.name} will go below zero in Stock if you sell more.`,
       confirmLabel: 'Sell anyway',
-      isPressGuarded: true,
     })
   }
 

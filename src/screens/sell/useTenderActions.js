@@ -59,7 +59,6 @@ export function useTenderActions() {
     const restText = `${money.formatAmount(total - tendered)} by ${paymentLabel}`
     return choose({
       title: `You already took ${money.formatAmount(tendered)} in cash`,
-      isPressGuarded: true,
       options: [
         {
           value: 'split',

@@ -43,6 +43,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // V8 collects finished phone suites late, so a worker whose heap has passed this is restarted.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     {
       ...sharedConfig,

@@ -1,6 +1,7 @@
 // Jest fakes for every device service except openDatabase.
 import { randomUUID } from 'node:crypto'
-import { isValid, parse } from 'date-fns'
+import { isValid } from 'date-fns/isValid'
+import { parseISO } from 'date-fns/parseISO'
 import { TextInput } from 'react-native'
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context'
 
@@ -22,7 +23,7 @@ function FakeSafeAreaProvider({ children }) {
 // Typing YYYY-MM-DD picks that date and closes the picker, as the Android dialog does.
 function FakeDatePicker({ onChange, onClose }) {
   function handleChangeText(text) {
-    const date = parse(`${text} 12`, 'yyyy-MM-dd HH', new Date())
+    const date = parseISO(`${text}T12:00`)
     if (text.length !== 'YYYY-MM-DD'.length || !isValid(date)) return
     onChange(date)
     onClose()

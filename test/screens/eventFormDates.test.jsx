@@ -18,7 +18,7 @@ async function renderThreeDayEvent() {
 test('a new event at 03:30 on 5 September in Manila starts on 5 September', async () => {
   setTimeZone('Asia/Manila')
   const now = new Date('2027-09-04T19:30:00Z')
-  jest.useFakeTimers({ now, advanceTimers: true, doNotFake: ['setImmediate', 'nextTick'] })
+  jest.useFakeTimers({ now, doNotFake: ['setImmediate', 'nextTick'] })
 
   await renderNewEventForm()
 

@@ -42,7 +42,7 @@ export default function ColumnMappingForm({ columns, initialMapping, question, o
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <Notice tone="warning" icon="help-circle" message={question} />
         {STOCK_FIELDS.map(renderField)}
       </ScrollView>

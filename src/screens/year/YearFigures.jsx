@@ -7,7 +7,7 @@ import CurrencySection from './CurrencySection'
 export default function YearFigures({ year, summaries }) {
   const eventIds = summaries.flatMap((summary) => summary.events.map((event) => event.id))
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {summaries.map((summary) => (
         <CurrencySection
           key={summary.id}

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native'
 import { listDeals, saveDeal } from '../../src/database/dealRepository'
 import { closeEvent } from '../../src/database/eventRepository'
 import { createOpenEvent, failNextWrite } from '../factories'
+import { fillFields, getFieldError } from '../formFields'
 import { enterText, press } from '../renderApp'
-import { createProduct, fillFields, getFieldError, renderStock, SAVE_ERROR } from './stockHelpers'
+import { createProduct, renderStock, SAVE_ERROR } from './stockHelpers'
 
 const THREE_FOR_TEN = { qty: 3, price: 1000 }
 

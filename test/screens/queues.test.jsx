@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { Dimensions } from 'react-native'
 import { STARTER_CHECKLISTS } from '../../src/constants/starterChecklists'
 import { closeEvent } from '../../src/database/eventRepository'
 import { saveProduct } from '../../src/database/productRepository'
@@ -79,6 +80,18 @@ describe('quick add', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage)
     expect(getRowTexts()).toEqual([])
+  })
+
+  test('keeps the text when the phone is rotated', async () => {
+    const initialWindow = Dimensions.get('window')
+    await renderQueues()
+    await enterText('Add an item', 'Tape')
+
+    act(() => Dimensions.set({ window: { ...initialWindow, width: 844, height: 390 } }))
+    const rotatedText = screen.getByLabelText('Add an item').props.value
+    act(() => Dimensions.set({ window: initialWindow }))
+
+    expect(rotatedText).toBe('Tape')
   })
 
   test('keeps the text when the write fails', async () => {

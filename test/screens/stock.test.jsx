@@ -3,11 +3,11 @@ import { LIGHT_COLORS } from '../../src/constants/theme'
 import { closeEvent } from '../../src/database/eventRepository'
 import { listWriteOffs, recordWriteOff } from '../../src/database/writeOffRepository'
 import { createOpenEvent, createSale, failNextWrite, getRemainingQty } from '../factories'
+import { getFieldError } from '../formFields'
 import { enterText, flushUpdates, press } from '../renderApp'
 import {
   createEmptyEvent,
   createProduct,
-  getFieldError,
   readVariants,
   renderStock,
   SAVE_ERROR,

@@ -1,9 +1,8 @@
 // Seeds and drives the Stock tab for the stock, deal and photo tests.
-import { screen, within } from '@testing-library/react-native'
 import { importStock } from '../../src/database/stockTransferRepository'
 import { listVariants } from '../../src/database/variantRepository'
 import { createEvent, createTestDatabase } from '../factories'
-import { enterText, renderEventTab } from '../renderApp'
+import { renderEventTab } from '../renderApp'
 
 export const SAVE_ERROR = 'Could not save, try again'
 
@@ -33,15 +32,4 @@ export function readVariants({ database, eventId }) {
 
 export function renderStock({ database }, services) {
   return renderEventTab('Stock', { database, services })
-}
-
-export async function fillFields(textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) await enterText(label, text)
-}
-
-/** Returns the error message that is rendered inside the field with this label, or undefined. */
-export function getFieldError(label) {
-  let node = screen.getByLabelText(label)
-  while (node.type.name !== 'Field') node = node.parent
-  return within(node).queryByRole('alert')?.props.children
 }

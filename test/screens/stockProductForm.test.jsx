@@ -5,12 +5,11 @@ import { listEvents } from '../../src/database/eventRepository'
 import { addStock } from '../../src/database/variantRepository'
 import { recordWriteOff } from '../../src/database/writeOffRepository'
 import { createOpenEvent, createSale, failNextWrite } from '../factories'
+import { fillFields, getFieldError } from '../formFields'
 import { enterText, flushUpdates, press } from '../renderApp'
 import {
   createEmptyEvent,
   createProduct,
-  fillFields,
-  getFieldError,
   readVariants,
   renderStock,
   SAVE_ERROR,

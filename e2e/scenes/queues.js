@@ -1,6 +1,6 @@
 // The Queues tab, its empty states and its sheets.
 import { expect } from '@playwright/test'
-import { clickButton, openEventTab } from '../actions'
+import { clickButton, failDatabase, openEventTab } from '../actions'
 
 const GESTURE_DELAY_MS = 500
 
@@ -91,6 +91,17 @@ export const scenes = [
       for (let boxNumber = 1; boxNumber <= 30; boxNumber++) await addItem(page, `Box ${boxNumber}`)
       await page.getByRole('radio', { name: 'Restock' }).click()
       await page.getByRole('radio', { name: 'Packing' }).click()
+    },
+  },
+  {
+    name: 'write-error',
+    sample: true,
+    async run(page) {
+      await openQueue(page, 'Restock')
+      await page.getByRole('checkbox', { name: 'Business cards' }).waitFor()
+      await page.getByLabel('Add an item').fill('Backing boards')
+      await failDatabase(page)
+      await clickButton(page, 'Add to Restock')
     },
   },
   {

@@ -1,5 +1,5 @@
 // The Stock tab, the product form, copying products, and deals.
-import { clickButton, openEventTab, openTab } from '../actions'
+import { clickButton, failDatabase, openEventTab, openTab } from '../actions'
 
 function fillField(page, label, text) {
   return page.getByLabel(label, { exact: true }).last().fill(text)
@@ -68,6 +68,7 @@ export const scenes = [
   buildScene('sheet-write-offs', [...WRITE_OFF, 'Write off', MENU, 'Write-offs']),
   buildScene('product-new', ['Add a product']),
   buildScene('product-errors', ['Add a product', 'Save']),
+  buildScene('product-write-error', ['Add a product', fillProduct, failDatabase, 'Save']),
   buildScene('product-add-another', ['Add a product', fillProduct, 'Save and add another']),
   buildScene('product-new-variant', ['Add a product', fillProduct, 'Add a variant']),
   buildScene('product-edit', ['Edit Moth Garden']),
@@ -89,6 +90,7 @@ export const scenes = [
   ]),
   buildScene('copy-source', [MENU, 'Copy from another event', /^Copy from,/]),
   buildScene('deals', [DEALS]),
+  buildScene('deals-read-error', [MENU, failDatabase, 'Deals']),
   buildScene('deals-empty', [DEALS, /^3 for/, 'Delete deal', 'Delete']),
   buildScene('deal-form', [DEALS, 'Add a deal', fillDeal]),
   buildScene('deal-items', [DEALS, /^3 for/, /^Items/]),

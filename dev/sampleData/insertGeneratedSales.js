@@ -5,6 +5,7 @@ import { selectSellData } from '../../src/database/sellDataRepository'
 import { sumBy } from '../../src/domain/collections'
 import { parseLocalDate } from '../../src/domain/dates'
 import { addCounts } from '../../src/domain/denominationCounts'
+import { roundUp } from '../../src/domain/integerMath'
 import { getSaleNetCounts, listPaymentLabels, settlePayment } from '../../src/domain/payment'
 import { findFewestPieces } from '../../src/domain/change'
 import { calculateCartTotals } from '../../src/domain/pricing'
@@ -15,6 +16,8 @@ const WEIGHTED_HOURS = [
   10, 11, 11, 12, 12, 12, 13, 13, 13, 13, 13, 14, 14, 14, 14, 15, 15, 16, 16, 17,
 ]
 const CASH_SHARE = 0.55
+// Rank 1 is the largest denomination. Each rank appears in proportion to how often buyers pay with it.
+const WEIGHTED_BILL_RANKS = [1, 2, 2, 2, 2, 2, 3, 3, 4, 4, 4, 4]
 
 function getSaleTime(dates, saleIndex, saleCount) {
   const dayProgress = (saleIndex / saleCount) * dates.length
@@ -43,11 +46,13 @@ function takeLines(getRandom, unsoldUnits) {
   }))
 }
 
-/** Tries one covering bill, then the exact amount, then a non-cash method. */
+/** Tries the total rounded up to a bill, then the exact amount, then a non-cash method. */
 function settleRandomly(getRandom, event, total, drawerCounts) {
-  const coveringBills = event.denominations.filter((denomination) => denomination >= total)
-  const bill = pickRandom(getRandom, coveringBills.slice(0, 2))
-  const cashTenders = [bill && { [bill]: 1 }, findFewestPieces(total, event.denominations)]
+  const { denominations } = event
+  const bill = denominations.at(-pickRandom(getRandom, WEIGHTED_BILL_RANKS)) ?? denominations[0]
+  const cashTenders = [roundUp(total, bill), total].map((amount) =>
+    findFewestPieces(amount, denominations),
+  )
   const cashPayments = cashTenders.filter(Boolean).map((tenderedCounts) => ({ tenderedCounts }))
   const payments = [
     ...(getRandom() < CASH_SHARE ? cashPayments : []),

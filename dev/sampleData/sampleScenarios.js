@@ -5,7 +5,7 @@ const USD_EVENT = {
   currency: 'USD',
   products: SAMPLE_PRODUCTS,
   deals: [{ productName: 'Sticker', tiers: [{ qty: 3, price: 1000 }] }],
-  floatCounts: { 25: 12, 100: 60, 500: 20, 1000: 8 },
+  floatCounts: { 25: 12, 100: 100, 500: 20, 1000: 8 },
 }
 
 function buildClosedEvent(name, venue, startOffset, dayCount, saleCount, boothFee) {

@@ -1,10 +1,11 @@
-// The price chips under their toolbar. On a short screen the toolbar scrolls away with them.
+// The price chips under the change banner and the toolbar, which scrolls away on a short screen.
 import { useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import AppList from '../../components/AppList'
 import AppText from '../../components/AppText'
 import Button from '../../components/Button'
 import { SPACING } from '../../constants/theme'
+import ChangeBanner from './ChangeBanner'
 import { useCheckoutStore } from './CheckoutContext'
 import PriceChip from './PriceChip'
 import SellToolbar from './SellToolbar'
@@ -13,21 +14,14 @@ import { useVariantFilter } from './useVariantFilter'
 
 // Constant, and enough for a sale's ticket, so that no change in the dock moves a chip.
 const DOCK_CLEARANCE = 244
-const PICTURE_HEIGHTS = { short: 44, regular: 54, tablet: 96 }
 
-function getPictureHeight(variants, { isWide, isShort }) {
-  if (!variants.some((variant) => variant.photoId ?? variant.productPhotoId)) return 0
-  if (isShort) return PICTURE_HEIGHTS.short
-  return isWide ? PICTURE_HEIGHTS.tablet : PICTURE_HEIGHTS.regular
-}
-
-function renderChip({ item, extraData: pictureHeight }) {
-  return <PriceChip variant={item} pictureHeight={pictureHeight} />
+function renderChip({ item, extraData: photoSize }) {
+  return <PriceChip variant={item} photoSize={photoSize} />
 }
 
 export default function ChipGrid({ variants, ...toolbarProps }) {
   const { dispatch } = useCheckoutStore()
-  const { isWide, isShort, columnCount, fontScale } = useSellLayout()
+  const { isWide, isShort, columnCount, photoSize, fontScale } = useSellLayout()
   const filter = useVariantFilter(variants)
   const listRef = useRef(null)
 
@@ -41,12 +35,15 @@ export default function ChipGrid({ variants, ...toolbarProps }) {
 
   return (
     <>
+      <View style={styles.banner}>
+        <ChangeBanner />
+      </View>
       {!isShort && toolbar}
       <AppList
         ref={listRef}
         data={filter.matchingVariants}
         renderItem={renderChip}
-        extraData={getPictureHeight(variants, { isWide, isShort })}
+        extraData={photoSize}
         numColumns={columnCount}
         keyboardDismissMode="on-drag"
         ItemSeparatorComponent={null}
@@ -80,7 +77,8 @@ function NoMatches({ query }) {
 }
 
 const styles = StyleSheet.create({
-  pinnedToolbar: { paddingHorizontal: SPACING.lg },
+  banner: { paddingHorizontal: SPACING.lg },
+  pinnedToolbar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   scrollingToolbar: { paddingHorizontal: SPACING.xs, paddingBottom: 2 },
   content: { paddingHorizontal: SPACING.md, paddingTop: 2 },
   noMatches: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xl },

@@ -1,28 +1,29 @@
 // One variant on the Sell grid. A press adds one to the cart.
 import { Keyboard, StyleSheet, View } from 'react-native'
 import AppText from '../../components/AppText'
+import Photo from '../../components/Photo'
 import PressableScale from '../../components/PressableScale'
-import { RADII, SPACING } from '../../constants/theme'
+import { DISABLED_OPACITY, RADII, SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
 import { useTheme } from '../../context/ThemeContext'
 import { createVariantItem, getLineQty } from '../../domain/cart'
 import { isBelowThreshold } from '../../domain/stock'
 import { useStyles } from '../../hooks/useStyles'
 import { useCheckoutState, useCheckoutStore } from './CheckoutContext'
-import ChipPicture from './ChipPicture'
 import { describeRemaining } from './sellText'
 import { useChangeQty } from './useChangeQty'
 
 // The most characters of price and quantity that share one line of the narrowest chip.
 const MAX_INLINE_LENGTH = 7
+const MAX_PRICE_LENGTH_BESIDE_PHOTO = 6
 
 function getRemainingTone(variant, tone) {
   const isAlarming = variant.remainingQty < 0 || isBelowThreshold(variant)
   return isAlarming && variant.remainingQty !== 0 ? 'red' : tone
 }
 
-/** With a pictureHeight above 0 the text sits below a picture, never on it. */
-export default function PriceChip({ variant, pictureHeight }) {
+/** A photo takes the corner beside the price, so it adds no row and never lies under text. */
+export default function PriceChip({ variant, photoSize }) {
   const { colors } = useTheme()
   const styles = useStyles(createStyles)
   const { money } = useEvent()
@@ -32,13 +33,14 @@ export default function PriceChip({ variant, pictureHeight }) {
 
   const { label, remainingQty, chipColor } = variant
   const productName = variant.productName === label ? null : variant.productName
+  const photoId = variant.photoId ?? variant.productPhotoId
   const priceText = money.formatAmount(variant.price)
   const remainingText = describeRemaining(remainingQty)
   const isSoldOut = remainingQty <= 0
   const tone = isSoldOut ? 'secondary' : chipColor
   const mainTone = isSoldOut ? 'secondary' : 'default'
   // Decided by availableQty, which a sale does not change, so the chip keeps its height.
-  const isInline = `${priceText}${variant.availableQty}`.length <= MAX_INLINE_LENGTH
+  const isInline = !photoId && `${priceText}${variant.availableQty}`.length <= MAX_INLINE_LENGTH
 
   function addToCart() {
     Keyboard.dismiss()
@@ -56,8 +58,7 @@ export default function PriceChip({ variant, pictureHeight }) {
         { backgroundColor: isSoldOut ? colors.card : colors.hues[chipColor].fill },
       ]}
     >
-      {pictureHeight > 0 && <ChipPicture variant={variant} height={pictureHeight} tone={tone} />}
-      <View style={[styles.texts, pictureHeight > 0 && styles.textsBelowPicture]}>
+      <View style={styles.names}>
         {productName ? (
           <AppText variant="micro" tone={tone} numberOfLines={1}>
             {productName}
@@ -66,6 +67,13 @@ export default function PriceChip({ variant, pictureHeight }) {
         <AppText variant="action" tone={mainTone} numberOfLines={2} style={styles.label}>
           {label}
         </AppText>
+      </View>
+      <View
+        style={[
+          styles.footer,
+          priceText.length > MAX_PRICE_LENGTH_BESIDE_PHOTO && styles.stackedFooter,
+        ]}
+      >
         <View style={[styles.figures, isInline && styles.inlineFigures]}>
           <AppText variant="amount" tone={mainTone} numberOfLines={1} adjustsFontSizeToFit>
             {priceText}
@@ -74,6 +82,16 @@ export default function PriceChip({ variant, pictureHeight }) {
             {isInline ? `· ${remainingText}` : remainingText}
           </AppText>
         </View>
+        {photoId ? (
+          <Photo
+            photoId={photoId}
+            style={[
+              styles.photo,
+              { width: photoSize, height: photoSize },
+              isSoldOut && styles.dimmed,
+            ]}
+          />
+        ) : null}
       </View>
       {isSoldOut && cartQty === 0 && <View style={[styles.outline, styles.soldOutOutline]} />}
       {cartQty > 0 && (
@@ -92,12 +110,26 @@ export default function PriceChip({ variant, pictureHeight }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    chip: { flexGrow: 1, minHeight: 88, margin: SPACING.xs, borderRadius: RADII.card },
-    texts: { flexGrow: 1, paddingLeft: 10, paddingRight: 6, paddingTop: 11, paddingBottom: 10 },
-    textsBelowPicture: { paddingTop: 5, paddingBottom: 6 },
+    chip: { flexGrow: 1, minHeight: 90, margin: SPACING.xs, borderRadius: RADII.card },
+    names: { flexGrow: 1, paddingLeft: 10, paddingRight: 6, paddingTop: SPACING.sm },
     label: { fontSize: 15, lineHeight: 19 },
-    figures: { marginTop: 'auto' },
-    inlineFigures: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+    footer: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
+    stackedFooter: { flexDirection: 'column' },
+    figures: {
+      alignSelf: 'stretch',
+      justifyContent: 'flex-end',
+      maxWidth: '100%',
+      paddingLeft: 10,
+      paddingRight: SPACING.xs,
+      paddingBottom: SPACING.sm,
+    },
+    photo: {
+      flexShrink: 1,
+      borderTopLeftRadius: RADII.control,
+      borderBottomRightRadius: RADII.card,
+    },
+    dimmed: { opacity: DISABLED_OPACITY },
+    inlineFigures: { flexDirection: 'row', alignSelf: 'flex-end', alignItems: 'baseline', gap: 3 },
     outline: { position: 'absolute', inset: 0, borderRadius: RADII.card, borderWidth: 2 },
     soldOutOutline: {
       borderWidth: 1,

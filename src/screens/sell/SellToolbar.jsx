@@ -1,4 +1,4 @@
-// The controls above the chips: change banner, search, history, Rehearsal and categories.
+// The controls above the chips: search, history, Rehearsal and categories.
 import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 import FilterChips from '../../components/FilterChips'
@@ -7,7 +7,6 @@ import SearchField from '../../components/SearchField'
 import Toggle from '../../components/Toggle'
 import { SPACING } from '../../constants/theme'
 import { useLayout } from '../../hooks/useLayout'
-import ChangeBanner from './ChangeBanner'
 
 /** filter is the result of useVariantFilter. */
 export default function SellToolbar({ filter, isRehearsal, onRehearsalChange, style }) {
@@ -18,7 +17,6 @@ export default function SellToolbar({ filter, isRehearsal, onRehearsalChange, st
 
   return (
     <View style={[styles.toolbar, style]}>
-      <ChangeBanner />
       <View style={styles.row}>
         <SearchField
           placeholder={isNarrow ? 'Find' : 'Find an item'}

@@ -3,6 +3,8 @@ import { clickButton, openEventTab, openTab } from '../actions'
 
 const PRINT = /^Moth Garden A5 Print/
 const STICKER = /^Sticker Frog Wizard/
+const PIN = /^Enamel pin Luna Moth/
+const POSTCARD = /^Postcard Tea Dragon/
 const LONG_NAME = /^The Extraordinarily.*Framed/
 const LONG_PRESS_MS = 700
 
@@ -43,11 +45,31 @@ async function openNewEvent(page) {
   await openTab(page, 'Sell')
 }
 
+/** Counts in one 10 and one 5, which cannot pay 17.00. */
+async function countSmallFloat(page) {
+  await openTab(page, 'Cash')
+  await clickButton(page, 'Increase count of 10')
+  await clickButton(page, 'Increase count of 5')
+  await clickButton(page, /^Count in/)
+  await openTab(page, 'Sell')
+}
+
+/** Makes the next transaction fail to reach the SQLite worker. */
+function failNextWrite(page) {
+  return page.evaluate(() => {
+    const { postMessage } = Worker.prototype
+    Worker.prototype.postMessage = function postUnlessTransaction(...args) {
+      if (args[0].data?.source !== 'BEGIN IMMEDIATE') return postMessage.apply(this, args)
+      Worker.prototype.postMessage = postMessage
+      throw new Error('Injected write failure')
+    }
+  })
+}
+
 const SAVED = waitForText(/^(Sale saved|Practice, not saved)$/)
 const CART = [PRINT, STICKER, STICKER, STICKER]
 const SHORTFALL = [PRINT, ...typeTotal('9.90'), 'Pay with 20']
-// The sample drawer has the small bills for one such sale.
-const SMALL_SALE = [PRINT, ...typeTotal('12'), 'Pay with 20']
+const FAILED_SALE = [PIN, failNextWrite, 'Pay with 20', waitForText('Could not save, try again')]
 const PLANNING = { eventName: 'Spring Zine Fest' }
 const EXTREME = { sample: 'extreme' }
 
@@ -55,13 +77,15 @@ export const scenes = [
   { name: 'no-stock', sample: false, run: openNewEvent },
   createScene('empty-cart', []),
   createScene('cart', CART),
-  createScene('result', [...SMALL_SALE, SAVED]),
+  createScene('result', [PIN, 'Pay with 20', SAVED]),
   createScene('result-strip', [PRINT, 'Pay with 20', SAVED, STICKER, STICKER]),
   createScene('result-card', [...CART, 'Card/other', SAVED]),
   createScene('still-owed', [...CART, 'Pay with 5']),
   createScene('split', [...CART, 'Pay with 5', 'Card/other']),
   createScene('confirm', [STICKER, holdButton('Pay with 20')]),
-  createScene('cannot-make-change', [...SMALL_SALE, SAVED, ...SMALL_SALE]),
+  createScene('cannot-make-change', [countSmallFloat, POSTCARD, 'Pay with 20'], PLANNING),
+  createScene('save-failed', FAILED_SALE),
+  createScene('save-failed-strip', [...FAILED_SALE, STICKER]),
   createScene('manual-change', [...SHORTFALL, 'Record anyway, change given manually']),
   createScene('edit-bills', [STICKER, 'Pay with 20', 'Edit bills']),
   createScene('cart-sheet', [...CART, /^Cart:/]),

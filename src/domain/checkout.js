@@ -21,10 +21,20 @@ function collapseLastSale(state) {
   return { ...state, lastSale: { ...state.lastSale, isExpanded: false } }
 }
 
-/** Keeps the bills already taken. A chosen payment method must be chosen again for the new total. */
+/**
+ * Keeps the bills already taken, but not those under a shortfall warning: the vendor taps that bill
+ * again for the new total, which would count it twice. A payment method must be chosen again.
+ */
 function replaceCart(state, cart) {
-  const tender = isCartEmpty(cart) ? EMPTY_TENDER : { ...state.tender, paymentLabel: null }
+  const keepsBills = !isCartEmpty(cart) && !state.isWarningShown
+  const tender = keepsBills ? { ...state.tender, paymentLabel: null } : EMPTY_TENDER
   return { ...collapseLastSale(state), cart, tender, isWarningShown: false }
+}
+
+function removeLastSale(state, saleId) {
+  if (state.lastSale?.sale.id !== saleId) return state
+  const sheetName = state.sheetName === 'editBills' ? null : state.sheetName
+  return { ...state, lastSale: null, sheetName }
 }
 
 function replaceTender(state, tender) {
@@ -43,9 +53,9 @@ function removeUnsavedSale(state, saleId) {
   return { ...state, unsavedSales: state.unsavedSales.filter((sale) => sale.id !== saleId) }
 }
 
-function setSaleError(state, saleId, errorMessage) {
+function updateUnsavedSale(state, saleId, fields) {
   const unsavedSales = state.unsavedSales.map((sale) =>
-    sale.id === saleId ? { ...sale, errorMessage } : sale,
+    sale.id === saleId ? { ...sale, ...fields } : sale,
   )
   return { ...state, unsavedSales }
 }
@@ -78,9 +88,9 @@ const REDUCERS = {
     ...replaceCart(state, EMPTY_CART),
     unsavedSales: [...state.unsavedSales, { ...unsavedSale, errorMessage: null }],
   }),
-  saleRetried: (state, { saleId }) => setSaleError(state, saleId, null),
-  saleFailed: (state, { saleId, errorMessage, now }) =>
-    markResultShown(setSaleError(state, saleId, errorMessage), now),
+  saleRetried: (state, { saleId }) => updateUnsavedSale(state, saleId, { errorMessage: null }),
+  saleFailed: (state, { saleId, payment, errorMessage, now }) =>
+    markResultShown(updateUnsavedSale(state, saleId, { payment, errorMessage }), now),
   saleSaved(state, { sale, now }) {
     const unsavedSale = findUnsavedSale(state, sale.id)
     if (!unsavedSale) return state
@@ -100,9 +110,10 @@ const REDUCERS = {
     return markResultShown({ ...state, lastSale: { ...state.lastSale, sale } }, now)
   },
   saleUndone(state, { saleId, cart, now }) {
-    const lastSale = state.lastSale?.sale.id === saleId ? null : state.lastSale
-    if (!isCartEmpty(state.cart)) return { ...state, lastSale }
-    return markControlsChanged(replaceCart({ ...state, lastSale }, cart), now)
+    const nextState = removeLastSale(state, saleId)
+    return isCartEmpty(state.cart)
+      ? markControlsChanged(replaceCart(nextState, cart), now)
+      : nextState
   },
   resultCollapsed: collapseLastSale,
 

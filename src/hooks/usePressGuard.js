@@ -5,7 +5,8 @@ export const PRESS_GUARD_MS = 400
 
 /**
  * Returns true for PRESS_GUARD_MS after mount and after each change of trigger, unless trigger is
- * null. Give the container pointerEvents 'box-only' meanwhile.
+ * null. Give the container pointerEvents 'box-only' meanwhile. A container that could be flattened
+ * needs collapsable={false}, or its native children are re-parented when the guard ends.
  */
 export function usePressGuard(trigger) {
   const [releasedTrigger, setReleasedTrigger] = useState(null)

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native'
 import { getEvent } from '../../src/database/eventRepository'
 import { updateStoredSettings } from '../../src/database/settingsStorage'
 import { sumCounts } from '../../src/domain/denominationCounts'
+import { PRESS_GUARD_MS } from '../../src/hooks/usePressGuard'
 import { failNextWrite } from '../factories'
 import { enterText, flushUpdates, press } from '../renderApp'
 import {
@@ -332,6 +333,7 @@ describe('correcting the result', () => {
   test('the pieces handed back must still sum to the change due', async () => {
     const { getDrawer } = await renderSell()
     await pressInTurn(PRINT_CHIP, 'Pay with 20', 'Edit bills')
+    await advanceClock(PRESS_GUARD_MS)
     await press('Handed back 10.00', 'radio')
 
     await press('Decrease count of 5')

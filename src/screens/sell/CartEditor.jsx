@@ -26,12 +26,12 @@ export default function CartEditor() {
   const { dispatch } = useCheckoutStore()
   const { hasFloat } = useRegister()
   const { cart, totals } = usePricedCart()
-  // Removing a line moves another one under the finger.
+  // Opening the cart, like removing a line, moves a Remove button under the finger.
   const [removedCount, setRemovedCount] = useState(0)
-  const isGuarded = usePressGuard(removedCount || null)
+  const isGuarded = usePressGuard(removedCount)
 
   return (
-    <View style={isGuarded && styles.guarded}>
+    <View collapsable={false} style={isGuarded && styles.guarded}>
       {cart.lines.map((line, index) => (
         <CartLine
           key={line.id}

@@ -10,6 +10,7 @@ import { useCheckoutState, usePricedCart, useRegister } from './CheckoutContext'
 import FailedSale from './FailedSale'
 import LastSale from './LastSale'
 import ShortfallTicket from './ShortfallTicket'
+import ShrinkGuard from './ShrinkGuard'
 import TenderPanel from './TenderPanel'
 
 /** isInline puts the dock in the flow of the side panel. */
@@ -33,8 +34,8 @@ export default function CheckoutDock({ isInline = false }) {
   const hasPanel = !hasTicket && !hasWarning && !(isIdle && variantsById.size === 0)
 
   return (
-    <View style={[isInline ? styles.inline : styles.overlay, isGuarded && styles.guarded]}>
-      {(hasTicket || hasWarning) && <View style={styles.backdrop} />}
+    <ShrinkGuard style={[isInline ? styles.inline : styles.overlay, isGuarded && styles.guarded]}>
+      <View style={styles.backdrop} />
       <ScrollView bounces={false} keyboardShouldPersistTaps="handled" style={styles.cardList}>
         {failedSales
           .filter((sale) => sale !== expandedFailure)
@@ -64,7 +65,7 @@ export default function CheckoutDock({ isInline = false }) {
           isFloating={!isInline}
         />
       )}
-    </View>
+    </ShrinkGuard>
   )
 }
 
@@ -73,7 +74,7 @@ const createStyles = (colors) =>
     overlay: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '100%' },
     inline: { maxHeight: '100%' },
     guarded: { pointerEvents: 'box-only' },
-    // Hides the chips that would show around a ticket's notches and below it.
+    // Hides the chips that would show between the cards and through a ticket's notches.
     backdrop: { position: 'absolute', inset: 0, top: SPACING.xl, backgroundColor: colors.page },
     cardList: { flexGrow: 0 },
     card: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },

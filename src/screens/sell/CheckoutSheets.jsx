@@ -57,11 +57,6 @@ function ManualChangeSheet({ onClose }) {
 
 function EditBillsSheet({ onClose }) {
   const lastSale = useCheckoutState((state) => state.lastSale)
-  // An Undo that was still being written when the sheet opened removes the sale.
-  return lastSale && <LastSalePaymentSheet lastSale={lastSale} onClose={onClose} />
-}
-
-function LastSalePaymentSheet({ lastSale, onClose }) {
   const { updatePayment } = useLastSaleActions(lastSale)
   const { total, tenderedCounts, paymentLabel, changeCounts, tip } = lastSale.sale
   return (

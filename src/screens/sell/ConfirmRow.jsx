@@ -4,9 +4,8 @@ import AppText from '../../components/AppText'
 import Button from '../../components/Button'
 import { SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
-import { describePieces } from '../../domain/cashText'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
-import { describePayment, getSaleHeadline } from './sellText'
+import { describeHandBack, describePayment, getSaleHeadline } from './sellText'
 import { useTenderActions } from './useTenderActions'
 
 function describePreview(total, { settlement, shortfall, errorMessage }, money) {
@@ -16,10 +15,9 @@ function describePreview(total, { settlement, shortfall, errorMessage }, money) 
   }
   const sale = { ...settlement, total }
   const { title, amount } = getSaleHeadline(sale)
-  const piecesText = describePieces(sale.changeCounts, money)
   return {
     title: `${title} ${money.formatAmount(amount)}`,
-    detail: piecesText ? `Hand back ${piecesText}` : describePayment(sale, money),
+    detail: describeHandBack(sale.changeCounts, money) ?? describePayment(sale, money),
   }
 }
 

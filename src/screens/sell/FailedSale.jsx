@@ -10,8 +10,9 @@ import { sumCounts } from '../../domain/denominationCounts'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useCheckoutStore } from './CheckoutContext'
 import SaleStrip from './SaleStrip'
+import SaleSummary from './SaleSummary'
 import SaleTicket from './SaleTicket'
-import { describeLines, describePayment } from './sellText'
+import { describeHandBack, describePayment } from './sellText'
 import { useSaveSale } from './useSaveSale'
 
 export default function FailedSale({ unsavedSale, isExpanded = false, style }) {
@@ -23,8 +24,10 @@ export default function FailedSale({ unsavedSale, isExpanded = false, style }) {
   const paymentText = describePayment({ ...payment, total: totals.total }, money)
   // The buyer is waiting for their change whether or not the write succeeds.
   const changeDue = payment.keepsChange ? 0 : sumCounts(payment.tenderedCounts) - totals.total
-  const changeText = changeDue > 0 ? `Change due ${money.formatAmount(changeDue)} · ` : ''
-  useAnnouncement(errorMessage)
+  const changeText = changeDue > 0 && `Change due ${money.formatAmount(changeDue)}`
+  const changeCounts = payment.changeCounts ?? {}
+  const handBackText = describeHandBack(changeCounts, money)
+  useAnnouncement([errorMessage, changeText, handBackText].filter(Boolean).join('. '))
 
   function retrySale() {
     dispatch({ type: 'saleRetried', saleId })
@@ -42,8 +45,9 @@ export default function FailedSale({ unsavedSale, isExpanded = false, style }) {
   }
 
   if (!isExpanded) {
+    const detail = [changeText, paymentText].filter(Boolean).join(' · ')
     return (
-      <SaleStrip tone="danger" title={errorMessage} detail={changeText + paymentText} style={style}>
+      <SaleStrip tone="danger" title={errorMessage} detail={detail} style={style}>
         <Button variant="outline" size="small" label="Try again" onPress={retrySale} />
       </SaleStrip>
     )
@@ -61,25 +65,28 @@ export default function FailedSale({ unsavedSale, isExpanded = false, style }) {
     <SaleTicket
       tone="danger"
       heading={heading}
-      amountText={money.formatMoney(totals.total)}
-      suffix="not saved"
+      amountText={money.formatMoney(changeText ? changeDue : totals.total)}
+      suffix={changeText ? 'change' : 'not saved'}
       detail={paymentText}
       style={style}
     >
       <View style={styles.row}>
-        <AppText variant="detail" tone="secondary" numberOfLines={2} style={styles.fill}>
-          {changeText + describeLines(cart.lines)}
-        </AppText>
-        <Button variant="text" label="Discard sale" onPress={discardSale} />
+        <SaleSummary changeCounts={changeCounts} lines={cart.lines} />
+        <Button
+          variant="text"
+          label="Discard sale"
+          onPress={discardSale}
+          style={styles.discardButton}
+        />
       </View>
       <View style={styles.row}>
         <Button
           variant="outline"
           label="Back to cart"
           onPress={() => dispatch({ type: 'saleReopened', saleId })}
-          style={styles.fill}
+          style={styles.action}
         />
-        <Button variant="dark" label="Try again" onPress={retrySale} style={styles.fill} />
+        <Button variant="dark" label="Try again" onPress={retrySale} style={styles.action} />
       </View>
     </SaleTicket>
   )
@@ -88,4 +95,6 @@ export default function FailedSale({ unsavedSale, isExpanded = false, style }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
+  discardButton: { marginRight: SPACING.xs },
+  action: { flex: 1, paddingHorizontal: SPACING.xs },
 })

@@ -2,18 +2,17 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import AppText from '../../components/AppText'
-import BillList from '../../components/BillList'
 import Button from '../../components/Button'
 import Icon from '../../components/Icon'
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
-import { describePieces } from '../../domain/cashText'
 import { UNDO_SECONDS } from '../../domain/undoWindow'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useCheckoutStore, useRegister } from './CheckoutContext'
 import SaleStrip from './SaleStrip'
+import SaleSummary from './SaleSummary'
 import SaleTicket from './SaleTicket'
-import { describeLines, describePayment, getSaleHeadline } from './sellText'
+import { describeHandBack, describePayment, getSaleHeadline } from './sellText'
 import UndoButton from './UndoButton'
 import { useLastSaleActions } from './useLastSaleActions'
 import { useUndoSecondsLeft } from './useUndoSecondsLeft'
@@ -32,8 +31,7 @@ export default function LastSale({ lastSale, style }) {
   const statusText = isRehearsal ? 'Practice, not saved' : 'Sale saved'
   const { title, amount } = getSaleHeadline(sale)
   const amountText = money.formatMoney(amount)
-  const changeText = describePieces(sale.changeCounts, money)
-  const handBackText = changeText && `Hand back ${changeText}`
+  const handBackText = describeHandBack(sale.changeCounts, money)
   // A corrected payment is announced again, by which time Undo may have expired.
   const undoText = sale === savedSale && `Undo is available for ${UNDO_SECONDS} seconds`
   useAnnouncement(
@@ -42,7 +40,8 @@ export default function LastSale({ lastSale, style }) {
 
   if (!isExpanded) {
     if (secondsLeft === 0) return null
-    const detail = isRehearsal ? statusText : handBackText || statusText
+    // The strip sits above the next sale, whose change it must not be mistaken for.
+    const detail = handBackText && !isRehearsal ? `Last sale · ${handBackText}` : statusText
     return (
       <SaleStrip tone={tone} title={`${title} ${amountText}`} detail={detail} style={style}>
         <UndoButton secondsLeft={secondsLeft} onPress={undoSale} />
@@ -68,15 +67,7 @@ export default function LastSale({ lastSale, style }) {
       style={style}
     >
       <View style={styles.row}>
-        {changeText ? (
-          <View accessible aria-label={handBackText} style={styles.fill}>
-            <BillList counts={sale.changeCounts} money={money} size="large" />
-          </View>
-        ) : (
-          <AppText variant="detail" tone="secondary" numberOfLines={2} style={styles.fill}>
-            {describeLines(cart.lines)}
-          </AppText>
-        )}
+        <SaleSummary changeCounts={sale.changeCounts} lines={cart.lines} />
         {sale.tenderType !== 'other' && (
           <Button
             variant="text"
@@ -86,7 +77,7 @@ export default function LastSale({ lastSale, style }) {
           />
         )}
       </View>
-      <View style={styles.row}>
+      <View style={styles.actions}>
         {secondsLeft > 0 ? (
           <UndoButton secondsLeft={secondsLeft} onPress={undoSale} style={styles.action} />
         ) : (
@@ -97,7 +88,7 @@ export default function LastSale({ lastSale, style }) {
             style={styles.action}
           />
         )}
-        {changeText ? (
+        {handBackText ? (
           <Button
             variant="outline"
             label="Keep the change"
@@ -114,5 +105,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: MIN_TOUCH_SIZE },
   fill: { flex: 1 },
   editButton: { marginRight: SPACING.xs },
+  actions: { flexDirection: 'row', gap: SPACING.sm },
   action: { flex: 1, minHeight: 48, paddingHorizontal: SPACING.xs },
 })

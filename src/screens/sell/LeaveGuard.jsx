@@ -1,5 +1,6 @@
 // Asks before the event is left with items in the cart or a sale that is not saved.
 import { useSyncExternalStore } from 'react'
+import { useEvent } from '../../context/EventContext'
 import { isCartEmpty } from '../../domain/cart'
 import { useDiscardGuard } from '../../hooks/useDiscardGuard'
 
@@ -11,9 +12,10 @@ const DIALOG_TEXTS = {
 }
 
 export default function LeaveGuard({ store }) {
+  const { isClosed } = useEvent()
   const hasUnsavedItems = useSyncExternalStore(store.subscribe, () => {
     const { cart, unsavedSales } = store.getState()
-    return !isCartEmpty(cart) || unsavedSales.length > 0
+    return unsavedSales.length > 0 || (!isClosed && !isCartEmpty(cart))
   })
   useDiscardGuard(hasUnsavedItems, DIALOG_TEXTS)
   return null

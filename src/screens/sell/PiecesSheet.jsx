@@ -16,6 +16,7 @@ import { sumCounts } from '../../domain/denominationCounts'
 import { describeWriteError } from '../../domain/RuleError'
 import { resolvePaymentDraft } from '../../domain/tender'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
+import { usePressGuard } from '../../hooks/usePressGuard'
 import { useRegister } from './CheckoutContext'
 
 function describeDraft({ payment, owedAmount, changeDue, unmatchedChange, errorMessage }, money) {
@@ -48,6 +49,8 @@ export default function PiecesSheet({
   const [side, setSide] = useState(initialSide)
   const [input, setInput] = useState(initialPayment)
   const [writeErrorMessage, setWriteErrorMessage] = useState(null)
+  // The steppers appear under the key that opened the sheet.
+  const isGuarded = usePressGuard(true)
 
   const draft = resolvePaymentDraft({ total, drawerCounts, ...input })
   const { payment, owedAmount, changeDue, unmatchedChange, errorMessage } = draft
@@ -95,7 +98,11 @@ export default function PiecesSheet({
       onClose={onClose}
       isScrollable={false}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={isGuarded && styles.guarded}
+        contentContainerStyle={styles.content}
+      >
         <SegmentedControl
           label="Bills to edit"
           value={side}
@@ -141,6 +148,7 @@ export default function PiecesSheet({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  guarded: { pointerEvents: 'box-only' },
   actions: { flexDirection: 'row', gap: SPACING.sm },
   action: { flex: 1, paddingHorizontal: SPACING.xs },
 })

@@ -5,18 +5,23 @@ import { RADII, SPACING, TICKET_HEAD_COLORS } from '../../constants/theme'
 import { DarkSurfaceProvider, useTheme } from '../../context/ThemeContext'
 import { usePressGuard } from '../../hooks/usePressGuard'
 
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 }
+
 /** tone is a tone of Ticket. children is the action. */
 export default function SaleStrip({ tone, title, detail, style, children }) {
   const backgroundColor = useTheme().colors.ticketHeads[tone]
   const isGuarded = usePressGuard(true)
   return (
-    <View style={[styles.strip, { backgroundColor }, isGuarded && styles.guarded, style]}>
+    <View
+      collapsable={false}
+      style={[styles.strip, { backgroundColor }, isGuarded && styles.guarded, style]}
+    >
       <View style={styles.texts}>
         <DarkSurfaceProvider colors={TICKET_HEAD_COLORS}>
-          <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant="amount" adjustsFontSizeToFit {...TEXT_PROPS}>
             {title}
           </AppText>
-          <AppText variant="captionStrong" tone="secondary" numberOfLines={1}>
+          <AppText variant="captionStrong" tone="secondary" {...TEXT_PROPS}>
             {detail}
           </AppText>
         </DarkSurfaceProvider>

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end' },
   amount: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
-  suffix: { marginBottom: 6 },
+  suffix: { marginBottom: 6, marginLeft: SPACING.xs },
   detail: { flexGrow: 1, flexShrink: 1, marginBottom: SPACING.sm },
   body: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
 })

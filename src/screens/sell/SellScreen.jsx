@@ -1,15 +1,15 @@
 // The Sell tab. It owns the checkout store, so the cart outlives a read error and a rehearsal.
-import { useFocusEffect, useNavigation } from '@react-navigation/native'
+import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import EmptyState from '../../components/EmptyState'
 import QueryBoundary from '../../components/QueryBoundary'
 import { useEvent } from '../../context/EventContext'
 import { useServices } from '../../context/ServicesContext'
 import { getSellData, updateSellDataAfterSale } from '../../database/sellDataRepository'
 import { useQuery } from '../../hooks/useQuery'
 import { useStyles } from '../../hooks/useStyles'
+import ClosedState from './ClosedState'
 import { createCheckoutStore } from './createCheckoutStore'
 import LeaveGuard from './LeaveGuard'
 import SellSurface from './SellSurface'
@@ -23,7 +23,8 @@ export default function SellScreen() {
   return (
     // Screen is not used: its keyboard avoidance would lift the tender panel over search results.
     <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
-      {isClosed ? <ClosedState /> : <ActiveSellTab store={store} />}
+      <LeaveGuard store={store} />
+      {isClosed ? <ClosedState store={store} /> : <ActiveSellTab store={store} />}
     </View>
   )
 }
@@ -32,7 +33,7 @@ function ActiveSellTab({ store }) {
   const { event } = useEvent()
   const { keepAwake } = useServices()
   const query = useQuery(getSellData, event.id, updateSellDataAfterSale)
-  const rehearsal = useRehearsal()
+  const rehearsal = useRehearsal(store)
 
   useFocusEffect(
     useCallback(() => {
@@ -46,30 +47,11 @@ function ActiveSellTab({ store }) {
   )
 
   return (
-    <>
-      <LeaveGuard store={store} />
-      <QueryBoundary query={rehearsal.isLoaded ? query : { ...query, data: undefined }}>
-        {(sellData) => (
-          <SellSurface sellData={sellData} store={rehearsal.store ?? store} rehearsal={rehearsal} />
-        )}
-      </QueryBoundary>
-    </>
-  )
-}
-
-function ClosedState() {
-  const navigation = useNavigation()
-  return (
-    <EmptyState
-      icons={['tag', 'lock', 'check-circle']}
-      title="This event is closed"
-      message="Its sales are kept and cannot change. To sell again, reopen it from the closeout."
-      actionLabel="Sales history"
-      actionIcon="clock"
-      onAction={() => navigation.navigate('SalesHistory')}
-      secondaryLabel="Go to the closeout"
-      onSecondary={() => navigation.navigate('Closeout')}
-    />
+    <QueryBoundary query={rehearsal.isLoaded ? query : { ...query, data: undefined }}>
+      {(sellData) => (
+        <SellSurface sellData={sellData} store={rehearsal.store ?? store} rehearsal={rehearsal} />
+      )}
+    </QueryBoundary>
   )
 }
 

@@ -11,6 +11,7 @@ import { useEvent } from '../../context/EventContext'
 import { suggestTenders } from '../../domain/changeAdvice'
 import { listPaymentLabels } from '../../domain/payment'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
+import { useLayout } from '../../hooks/useLayout'
 import { useCheckoutStore, useRegister } from './CheckoutContext'
 import SaleTicket from './SaleTicket'
 import { describeAdvice, describePayment } from './sellText'
@@ -18,6 +19,7 @@ import { useTenderActions } from './useTenderActions'
 
 export default function ShortfallTicket({ total, tender, shortfall, style }) {
   const { event, money } = useEvent()
+  const { isWide, isShort } = useLayout()
   const { choose } = useDialog()
   const { dispatch } = useCheckoutStore()
   const { drawerCounts, denominations } = useRegister()
@@ -26,6 +28,8 @@ export default function ShortfallTicket({ total, tender, shortfall, style }) {
 
   const { tenderedCounts } = tender
   const adviceOptions = suggestTenders({ total, tenderedCounts, drawerCounts, denominations })
+  // In landscape a second row would push the last button out of view.
+  const shownOptions = isWide && isShort ? adviceOptions.slice(0, 1) : adviceOptions
   const paymentLabels = listPaymentLabels(event)
   const onlyLabel = paymentLabels.length === 1 ? paymentLabels[0] : null
 
@@ -53,7 +57,7 @@ export default function ShortfallTicket({ total, tender, shortfall, style }) {
       detail={describePayment({ ...tender, total }, money)}
       style={style}
     >
-      {adviceOptions.map((option) => (
+      {shownOptions.map((option) => (
         <AdviceRow
           key={option.kind}
           text={describeAdvice(option, money)}
@@ -98,5 +102,5 @@ const styles = StyleSheet.create({
   close: { margin: -10 },
   adviceIcon: { marginLeft: SPACING.xs },
   action: { flex: 1, paddingHorizontal: SPACING.xs },
-  manualButton: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+  manualButton: { marginTop: -SPACING.sm, marginBottom: -SPACING.md, paddingVertical: SPACING.sm },
 })

@@ -60,6 +60,11 @@ export function describePayment({ total, tenderedCounts, paymentLabel }, money) 
   return `${money.formatAmount(tendered)} cash + ${restText} by ${paymentLabel}`
 }
 
+/** "Hand back 5 + 3 × 1", or null when changeCounts is empty. */
+export function describeHandBack(changeCounts, money) {
+  return countPieces(changeCounts) > 0 ? `Hand back ${describePieces(changeCounts, money)}` : null
+}
+
 /** Returns { title, amount }: the figure that the vendor acts on after the sale. */
 export function getSaleHeadline(sale) {
   const changeDue = sumCounts(sale.changeCounts)

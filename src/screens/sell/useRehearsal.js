@@ -13,8 +13,9 @@ const IDLE_CHECK_INTERVAL_MS = 1000
 /**
  * Returns { isLoaded, store, endReason, setIsOn, dismissEndReason }. store is null while Rehearsal
  * is off. Each rehearsal has its own, so that a practice cart can never become a real sale.
+ * realStore is the checkout store that a rehearsal hides.
  */
-export function useRehearsal() {
+export function useRehearsal(realStore) {
   const { event } = useEvent()
   const showSnackbar = useSnackbar()
   const [state, setState] = useState({ isLoaded: false, store: null, endReason: null })
@@ -35,9 +36,14 @@ export function useRehearsal() {
   }
 
   function setIsOn(isOn) {
-    if (!isOn) return stopRehearsal(null)
-    saveRehearsal(createRehearsal(event, Date.now()))
-    return setState({ isLoaded: true, store: createCheckoutStore(), endReason: null })
+    if (!isOn) {
+      stopRehearsal(null)
+    } else if (realStore.getState().unsavedSales.length > 0) {
+      showSnackbar({ message: 'Save or discard the unsaved sale first', tone: 'warning' })
+    } else {
+      saveRehearsal(createRehearsal(event, Date.now()))
+      setState({ isLoaded: true, store: createCheckoutStore(), endReason: null })
+    }
   }
 
   const stopIfEnded = useEffectEvent(() => {

@@ -26,4 +26,5 @@ module.exports = defineConfig([
     rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect*', 'fc.assert'] }] },
   },
   { files: [...JEST_FILES, ...TOOLING_FILES], languageOptions: { globals: globals.node } },
+  { files: ['bench/**/*.jest.js'], languageOptions: { globals: globals.jest } },
 ])

@@ -45,27 +45,28 @@ const ACTIVITY_AFTER_FINAL_COUNT_SQL = `
     SELECT MAX(sequence) AS finalSequence FROM floatCounts WHERE eventId = ?1 AND kind = 'closing'
   )`
 
-/**
- * Returns soldQty, revenue and costOfGoods per variant or custom item and per groupColumn, which is
- * 'localDate' or 'eventId'. For a custom item productName and label are both its name.
- */
-export function selectItemGroups(connection, eventIds, groupColumn) {
+/** The result columns that sum a group of saleLines. */
+export const LINE_SUMS_SQL =
+  'SUM(qty) AS soldQty, SUM(lineTotal) AS revenue, SUM(qty * unitCost) AS costOfGoods'
+
+const DAILY_ITEM_GROUPS_SQL = `
+  SELECT localDate, variantId, customName, ${LINE_SUMS_SQL}
+  FROM sales JOIN saleLines ON saleId = sales.id
+  WHERE eventId = ? AND voidKind IS NULL
+  GROUP BY variantId, customName, localDate`
+
+/** Returns the rows of groupsSql with productName and label, both customName for a custom item. */
+export function selectNamedItemGroups(connection, groupsSql, parameters) {
   return selectRecords(
     connection,
     `SELECT itemGroups.*,
        COALESCE(products.name, customName) AS productName,
        COALESCE(variants.label, customName) AS label
-     FROM (
-       SELECT ${groupColumn}, variantId, customName,
-         SUM(qty) AS soldQty, SUM(lineTotal) AS revenue, SUM(qty * unitCost) AS costOfGoods
-       FROM sales JOIN saleLines ON saleId = sales.id
-       WHERE eventId IN (SELECT value FROM json_each(?)) AND voidKind IS NULL
-       GROUP BY variantId, customName, ${groupColumn}
-     ) AS itemGroups
+     FROM (${groupsSql}) AS itemGroups
        LEFT JOIN variants ON variants.id = variantId
        LEFT JOIN products ON products.id = productId
      ORDER BY productName, label`,
-    [JSON.stringify(eventIds)],
+    parameters,
   )
 }
 
@@ -76,7 +77,7 @@ async function selectEventFigures(connection, eventId) {
     salesGroups: {
       saleGroups: await selectRecords(connection, SALE_GROUPS_SQL, [eventId]),
       tipGroups: await selectRecords(connection, TIP_GROUPS_SQL, [eventId]),
-      itemGroups: await selectItemGroups(connection, [eventId], 'localDate'),
+      itemGroups: await selectNamedItemGroups(connection, DAILY_ITEM_GROUPS_SQL, [eventId]),
     },
     breakEvenSale: await selectRecord(connection, BREAK_EVEN_SALE_SQL, [
       eventId,

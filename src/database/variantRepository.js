@@ -5,6 +5,9 @@ import { parseOrThrow, positiveQtySchema } from '../domain/schemas/fields'
 import { requireEditableEvent } from './eventGuards'
 import { assertFound, selectRecord, selectRecords, updateRecord } from './records'
 
+/** The condition on saleLines that leaves out voided sales. */
+export const IS_COUNTED_LINE_SQL = 'saleId NOT IN (SELECT id FROM sales WHERE voidKind IS NOT NULL)'
+
 const VARIANTS_SQL = `
   SELECT variants.*,
     products.eventId,
@@ -12,8 +15,8 @@ const VARIANTS_SQL = `
     products.category,
     products.photoId AS productPhotoId,
     openingQty + restockedQty AS availableQty,
-    (SELECT COALESCE(SUM(qty), 0) FROM saleLines WHERE variantId = variants.id
-      AND saleId NOT IN (SELECT id FROM sales WHERE voidKind IS NOT NULL)) AS soldQty,
+    (SELECT COALESCE(SUM(qty), 0) FROM saleLines
+      WHERE variantId = variants.id AND ${IS_COUNTED_LINE_SQL}) AS soldQty,
     (SELECT COALESCE(SUM(qty), 0) FROM writeOffs WHERE variantId = variants.id) AS writtenOffQty,
     EXISTS (SELECT 1 FROM saleLines WHERE variantId = variants.id) AS hasSales
   FROM variants JOIN products ON products.id = variants.productId`

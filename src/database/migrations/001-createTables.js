@@ -121,7 +121,7 @@ CREATE TABLE saleLines (
   lineTotal INTEGER NOT NULL CHECK (lineTotal >= 0),
   PRIMARY KEY (saleId, lineIndex)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX saleLinesByVariant ON saleLines (variantId, qty);
+CREATE INDEX saleLinesByVariant ON saleLines (variantId, qty, unitCost, lineTotal);
 
 CREATE TABLE cashMovements (
   id TEXT PRIMARY KEY,

@@ -21,24 +21,28 @@ export default function CashActions({ onRecount }) {
     })),
   ]
 
+  function renderAction({ title, icon, isPrimary, onPress }) {
+    const tone = isPrimary ? 'onAccent' : 'default'
+    return (
+      <Card
+        key={title}
+        aria-label={title}
+        onPress={onPress}
+        style={[styles.action, isPrimary && styles.primary]}
+      >
+        <Icon name={icon} size={18} tone={tone} />
+        <AppText variant="action" tone={tone} align="center">
+          {title}
+        </AppText>
+      </Card>
+    )
+  }
+
+  // Pairs wrap as a whole, so large text gives two rows of two.
   return (
     <View style={styles.row}>
-      {actions.map(({ title, icon, isPrimary, onPress }) => {
-        const tone = isPrimary ? 'onAccent' : 'default'
-        return (
-          <Card
-            key={title}
-            aria-label={title}
-            onPress={onPress}
-            style={[styles.action, isPrimary && styles.primary]}
-          >
-            <Icon name={icon} size={18} tone={tone} />
-            <AppText variant="action" tone={tone} align="center">
-              {title}
-            </AppText>
-          </Card>
-        )
-      })}
+      <View style={styles.pair}>{actions.slice(0, 2).map(renderAction)}</View>
+      <View style={styles.pair}>{actions.slice(2).map(renderAction)}</View>
     </View>
   )
 }
@@ -46,6 +50,7 @@ export default function CashActions({ onRecount }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm - 2 },
+    pair: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm - 2 },
     action: {
       flexGrow: 1,
       alignItems: 'center',

@@ -2,11 +2,6 @@
 import EmptyState from '../../components/EmptyState'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 
-export const UNREADABLE_FILE_REFUSAL = {
-  title: 'Could not open this file',
-  message: 'If it is in cloud storage, download it to this phone first.',
-}
-
 /** refusal is { title, message }. Other props pass to EmptyState. */
 export default function FileRefusal({ refusal: { title, message }, onChooseFile, ...stateProps }) {
   useAnnouncement(`${title}. ${message}`)

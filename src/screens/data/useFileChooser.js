@@ -1,7 +1,11 @@
 // Opens the file picker and reads the chosen file, unless its size alone refuses it.
 import { useRef } from 'react'
 import { useServices } from '../../context/ServicesContext'
-import { UNREADABLE_FILE_REFUSAL } from './FileRefusal'
+
+const UNREADABLE_FILE_REFUSAL = {
+  title: 'Could not open this file',
+  message: 'If it is in cloud storage, download it to this phone first.',
+}
 
 /**
  * Returns chooseFile(), which ends in onBytes(bytes), in onRefusal({ title, message }), or in

@@ -8,7 +8,7 @@ import { addDenomination } from '../../database/eventRepository'
 export default function RefundShortfallNotice({ amount }) {
   const database = useDatabase()
   const { event, money } = useEvent()
-  const message = `The drawer cannot make exactly ${money.formatAmount(amount)}. Hand back more and take back the difference, or use your own cash. Enter what changes hands.`
+  const message = `The drawer cannot make exactly ${money.formatAmount(amount)}. Ask the buyer for change, or use your own cash.`
 
   return (
     <MissingCoinNotice

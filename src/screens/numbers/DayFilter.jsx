@@ -1,15 +1,13 @@
 // Chips that choose the whole event or one day.
 import FilterChips from '../../components/FilterChips'
-import { countEventDays, formatWeekday, formatWeekdayDate } from '../../domain/dates'
-
-const DAYS_PER_WEEK = 7
+import { formatWeekday, formatWeekdayDate } from '../../domain/dates'
+import { hasDistinctWeekdays } from './summaryText'
 
 /** value is a local date, or null for the whole event. Renders nothing for a single day. */
 export default function DayFilter({ dates, value, onChange }) {
   if (dates.length < 2) return null
 
-  const isWithinWeek =
-    countEventDays({ startDate: dates[0], endDate: dates.at(-1) }) <= DAYS_PER_WEEK
+  const isWithinWeek = hasDistinctWeekdays({ startDate: dates[0], endDate: dates.at(-1) })
   const dayOptions = dates.map((date) => ({
     value: date,
     label: isWithinWeek ? formatWeekday(date).slice(0, 3) : formatWeekdayDate(date),

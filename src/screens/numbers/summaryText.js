@@ -1,6 +1,8 @@
 // The captions of the key figures on Numbers.
 import { countEventDays, formatTime, formatWeekday, formatWeekdayDate } from '../../domain/dates'
 
+const DAYS_PER_WEEK = 7
+
 export const EXPLANATION_HINT = 'Shows how this is worked out'
 
 /** "Cash 467 · other 817.50". Zero decimals are dropped so that it fits a tile. */
@@ -8,10 +10,14 @@ export function describeRevenueSplit({ cashRevenue, otherRevenue }, money) {
   return `Cash ${money.formatDenomination(cashRevenue)} · other\u00a0${money.formatDenomination(otherRevenue)}`
 }
 
-// A weekday alone names a date only inside an event of at most a week.
+/** Returns whether a weekday alone identifies each date of { startDate, endDate }. */
+export function hasDistinctWeekdays(dateRange) {
+  return countEventDays(dateRange) <= DAYS_PER_WEEK
+}
+
 function describeSaleDay(event, localDate) {
   const isInEvent = localDate >= event.startDate && localDate <= event.endDate
-  return isInEvent && countEventDays(event) <= 7
+  return isInEvent && hasDistinctWeekdays(event)
     ? formatWeekday(localDate)
     : formatWeekdayDate(localDate)
 }

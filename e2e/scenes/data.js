@@ -88,6 +88,16 @@ export const scenes = [
   },
   { name: 'import-refused', sample: true, run: (page) => chooseSheet(page, '%PDF-1.7') },
   { name: 'restore-start', sample: false, run: openRestore },
+  {
+    name: 'restore-checking',
+    sample: false,
+    async run(page) {
+      await page.evaluate(() => {
+        Blob.prototype.arrayBuffer = () => new Promise(() => {})
+      })
+      await chooseBackup(page, BACKUP_TEXT)
+    },
+  },
   { name: 'restore-preview', sample: false, run: (page) => chooseBackup(page, BACKUP_TEXT) },
   {
     name: 'restore-done',

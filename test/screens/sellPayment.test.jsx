@@ -98,6 +98,14 @@ describe('bills', () => {
     expect(screen.getByText('9.00 still owed · Took 1')).toBeOnTheScreen()
   })
 
+  test('the Coins sheet names a shortfall of the drawer', async () => {
+    await renderSell()
+
+    await pressInTurn(PRINT_CHIP, 'Coins', 'Increase count of 50')
+
+    expect(screen.getByText('Cannot make change · 10.00 short')).toBeOnTheScreen()
+  })
+
   test('a 101st piece of one denomination is refused with the limit', async () => {
     await renderSell({ variant: { price: 20000 } })
     await pressInTurn(PRINT_CHIP, 'Coins')

@@ -56,7 +56,7 @@ export default function FailedSale({ unsavedSale, isExpanded = false, style }) {
   const heading = (
     <>
       <Icon name="alert-circle" size={18} />
-      <AppText role="alert" variant="header" style={styles.fill}>
+      <AppText role="alert" variant="header" maxFontSizeMultiplier={1.1} style={styles.fill}>
         {errorMessage}
       </AppText>
     </>

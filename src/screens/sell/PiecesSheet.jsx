@@ -56,7 +56,11 @@ export default function PiecesSheet({
   const { payment, owedAmount, changeDue, unmatchedChange, errorMessage } = draft
   const isComplete = owedAmount === 0 && unmatchedChange === 0 && !errorMessage
   const isPartial = allowsPartial && owedAmount > 0
-  const statusText = describeDraft(draft, money)
+  const hasShortfall = side === 'tender' && !input.changeCounts && unmatchedChange > 0
+  const statusText = hasShortfall
+    ? `Cannot make change · ${money.formatAmount(unmatchedChange)} short`
+    : describeDraft(draft, money)
+  const incompleteTone = hasShortfall ? 'danger' : 'warning'
   useAnnouncement(statusText)
 
   function savePayment(savedPayment) {
@@ -66,7 +70,7 @@ export default function PiecesSheet({
   const footer = (
     <>
       <Notice tone="danger" message={writeErrorMessage} />
-      <AppText variant="cardTitle" tone={isComplete ? 'positive' : 'warning'} align="center">
+      <AppText variant="cardTitle" tone={isComplete ? 'positive' : incompleteTone} align="center">
         {statusText}
       </AppText>
       <View style={styles.actions}>

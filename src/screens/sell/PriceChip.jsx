@@ -8,6 +8,7 @@ import { useEvent } from '../../context/EventContext'
 import { useTheme } from '../../context/ThemeContext'
 import { createVariantItem, getLineQty } from '../../domain/cart'
 import { isBelowThreshold } from '../../domain/stock'
+import { formatInteger } from '../../domain/text'
 import { useStyles } from '../../hooks/useStyles'
 import { useCheckoutState, useCheckoutStore } from './CheckoutContext'
 import { describeRemaining } from './sellText'
@@ -40,7 +41,8 @@ export default function PriceChip({ variant, photoSize }) {
   const tone = isSoldOut ? 'secondary' : chipColor
   const mainTone = isSoldOut ? 'secondary' : 'default'
   // Decided by availableQty, which a sale does not change, so the chip keeps its height.
-  const isInline = !photoId && `${priceText}${variant.availableQty}`.length <= MAX_INLINE_LENGTH
+  const isInline =
+    !photoId && `${priceText}${formatInteger(variant.availableQty)}`.length <= MAX_INLINE_LENGTH
 
   function addToCart() {
     Keyboard.dismiss()

@@ -42,7 +42,7 @@ export default function ShortfallTicket({ total, tender, shortfall, style }) {
   const heading = (
     <>
       <Icon name="alert-triangle" size={18} />
-      <AppText role="alert" variant="header" style={styles.fill}>
+      <AppText role="alert" variant="header" maxFontSizeMultiplier={1.1} style={styles.fill}>
         Cannot make change
       </AppText>
       <IconButton icon="x" label="Close the warning" onPress={clearTender} style={styles.close} />

@@ -24,6 +24,7 @@ async function createEventFromEmptyList(database) {
   await press('Create an event')
   await enterText('Event name', 'Spring Zine Fest')
   await press('Save')
+  await screen.findByText('No products yet')
   const [event] = await listEvents(database)
   return event
 }

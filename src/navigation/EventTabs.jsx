@@ -100,5 +100,5 @@ const createStyles = (colors) =>
       marginHorizontal: -5,
       maxWidth: 64,
     },
-    inlineLabel: { ...TYPE_SCALE.label, fontWeight: 'normal' },
+    inlineLabel: { ...TYPE_SCALE.label, fontWeight: 'normal', marginEnd: -5 },
   })

@@ -261,7 +261,7 @@ describe('prices', () => {
 describe('the change banner', () => {
   test.each([
     [{ 1000: 8 }, 'Can break 20.00 eight times · 50.00 twice'],
-    [{ 1000: 40 }, 'Can break 20.00 9+ times · 50.00 9+ times'],
+    [{ 1000: 40 }, 'Can break 20.00 (9+ times) · 50.00 (9+ times)'],
     [{ 1000: 1 }, 'Can break 20.00 once · not 50.00'],
     [{}, 'Cannot break 20.00 or 50.00'],
   ])('with a float of %j it says "%s"', async (floatCounts, message) => {

@@ -17,7 +17,7 @@ export function describeChangeStatus({ level, bills }, money) {
     .filter(({ saleCount }) => saleCount > 0)
     .map(
       (bill) =>
-        `${formatBill(bill)} ${FREQUENCY_TEXTS[bill.saleCount] ?? `${MAX_BREAK_COUNT}+ times`}`,
+        `${formatBill(bill)} ${FREQUENCY_TEXTS[bill.saleCount] ?? `(${MAX_BREAK_COUNT}+ times)`}`,
     )
   const unbreakableTexts = bills
     .filter(({ saleCount }) => saleCount === 0)

@@ -32,6 +32,12 @@ async function logExpense(page, ledger, expense) {
   ledger.expenseTotal += expense.amount
 }
 
+/** Waits for the Cash tab to show the ledger's total. */
+async function expectDrawerTotal(page, ledger) {
+  const totalText = `$${formatCents(ledger.drawerTotal)}`
+  await expect(page.getByText(totalText, { exact: true })).toBeVisible()
+}
+
 export async function setUpEvent(page, ledger) {
   const photo = await page.screenshot()
   await createEvent(page, EVENT)
@@ -107,6 +113,7 @@ export async function moveCashOnFriday(page, ledger) {
   await saveForm(page)
   ledger.moveCash({ outCounts: { 20: 1 }, inCounts: { 5: 1 } })
   ledger.expenseTotal += 1500
+  await expectDrawerTotal(page, ledger)
 }
 
 /** Needs a tablet viewport, where the cart's actions are in the side panel and not in a sheet. */
@@ -148,6 +155,7 @@ export async function prepareForSunday(page, ledger) {
   await enterCounts(page, { 1: 10, 0.25: 8 })
   await saveForm(page)
   ledger.moveCash({ inCounts: { 1: 10, 0.25: 8 } })
+  await expectDrawerTotal(page, ledger)
 
   await clickButton(page, 'Recount')
   await enterCounts(page, ledger.drawerCounts)

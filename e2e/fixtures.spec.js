@@ -4,7 +4,7 @@ import { openPreview, test } from './fixtures'
 // The .invalid domain never resolves, and the route answers before any lookup.
 const EXTERNAL_URL = 'https://analytics.invalid/collect'
 
-test('a request that leaves localhost fails the test', async ({ context, page }) => {
+test('expected failure: a request that leaves localhost', async ({ context, page }) => {
   await context.route(EXTERNAL_URL, (route) => route.fulfill({ status: 204 }))
   await openPreview(page)
 

@@ -13,6 +13,8 @@ const OTHER_BILL_PENALTY = 1
 const EXACT_PENALTY = 1.5
 // A larger tender works only by taking more change out of the drawer.
 const LARGER_TENDER_PENALTY = 4
+// The drawer is already short of change, so each piece handed back adds to the cost too.
+const CHANGE_PIECE_PENALTY = 0.5
 
 /**
  * Returns the best workable option of each kind, easiest first, as
@@ -25,8 +27,8 @@ const LARGER_TENDER_PENALTY = 4
 export function suggestTenders({ total, tenderedCounts, drawerCounts, denominations }) {
   const sale = { total, tenderedCounts, denominations }
   return [listTopUps(sale), listOtherBills(sale), listExactTenders(sale)]
-    .map((candidates) => findFirstWorkable(candidates.sort(compareCandidates), total, drawerCounts))
-    .filter((candidate) => candidate !== null)
+    .map((candidates) => listWorkable(candidates, total, drawerCounts).sort(compareCandidates))
+    .flatMap((candidates) => candidates.slice(0, 1))
     .sort((left, right) => left.cost - right.cost)
     .map(({ option }) => option)
 }
@@ -82,23 +84,22 @@ function compareCandidates(left, right) {
   )
 }
 
-/** Returns the first candidate that the drawer can serve, with its changeCounts, or null. */
-function findFirstWorkable(candidates, total, drawerCounts) {
-  for (const { cost, option } of candidates) {
+/** Returns the candidates that the drawer can serve, each with its changeCounts and their cost. */
+function listWorkable(candidates, total, drawerCounts) {
+  return candidates.flatMap(({ cost, option }) => {
     const { tenderedCounts } = option
     const changeDue = sumCounts(tenderedCounts) - total
-    if (changeDue < 0 || changeDue > MAX_CHANGE_DUE) continue
-    if (Object.values(tenderedCounts).some((count) => count > MAX_PIECES_PER_TENDER)) continue
+    if (changeDue < 0 || changeDue > MAX_CHANGE_DUE) return []
+    if (Object.values(tenderedCounts).some((count) => count > MAX_PIECES_PER_TENDER)) return []
 
     const availableCounts = addCounts(drawerCounts, tenderedCounts)
     const { changeCounts, shortfall } = calculateChange(changeDue, availableCounts)
     // Asking for a piece and handing the same piece back would make no sense to the buyer.
     const returnsTenderedPiece = Object.keys(changeCounts).some((key) => key in tenderedCounts)
-    if (shortfall === 0 && !returnsTenderedPiece) {
-      return { cost, option: { ...option, changeCounts } }
-    }
-  }
-  return null
+    if (shortfall > 0 || returnsTenderedPiece) return []
+    const changeCost = CHANGE_PIECE_PENALTY * countPieces(changeCounts)
+    return [{ cost: cost + changeCost, option: { ...option, changeCounts } }]
+  })
 }
 
 /** Returns the fewest pieces for each distinct amount that the denominations can form. */

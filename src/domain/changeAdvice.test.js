@@ -29,6 +29,12 @@ test('one larger piece is preferred to several smaller ones as a top-up', () => 
   expect(option).toMatchObject({ addedCounts: { 500: 1 }, changeCounts: { 100: 1, 1000: 1 } })
 })
 
+test('a top-up that is repaid with one bill is preferred to one that drains small pieces', () => {
+  const [option] = suggestDollarTenders(1200, { 2000: 1 }, { 1000: 1, 100: 3 })
+
+  expect(option).toMatchObject({ addedCounts: { 100: 2 }, changeCounts: { 1000: 1 } })
+})
+
 test('the nearest smaller bill that covers the total is offered', () => {
   expect(suggestDollarTenders(800, { 5000: 1 }, { 100: 4, 1000: 1 })[0]).toEqual({
     kind: 'otherBill',

@@ -1,6 +1,6 @@
 // One line of AppText, for a large amount, that shrinks to the available width.
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { TYPE_SCALE } from '../constants/theme'
 import AppText from './AppText'
@@ -18,12 +18,15 @@ function estimateEmWidth(text) {
 export default function FitText({
   variant = 'figure',
   fontSize = TYPE_SCALE[variant].fontSize,
+  maxFontSizeMultiplier = 1.3,
   style,
   children,
   ...textProps
 }) {
   const [availableWidth, setAvailableWidth] = useState(null)
-  const fullWidth = Math.ceil(estimateEmWidth([children].flat().join('')) * fontSize)
+  // The phone's text size is applied here, so that the fit accounts for it.
+  const fullFontSize = fontSize * Math.min(useWindowDimensions().fontScale, maxFontSizeMultiplier)
+  const fullWidth = Math.ceil(estimateEmWidth([children].flat().join('')) * fullFontSize)
   const scale = availableWidth ? Math.min(1, availableWidth / fullWidth) : 1
 
   return (
@@ -37,7 +40,8 @@ export default function FitText({
         variant={variant}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={{ fontSize: fontSize * scale, lineHeight: Math.ceil(fontSize * 1.2) }}
+        allowFontScaling={false}
+        style={{ fontSize: fullFontSize * scale, lineHeight: Math.ceil(fullFontSize * 1.2) }}
         {...textProps}
       >
         {children}

@@ -9,7 +9,8 @@ const CACHE_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'Print', 'ImagePicker', 'I
 async function shareTextFile({ fileName, text, fileType }) {
   const file = prepareExportFile(fileName, fileType)
   file.create({ overwrite: true })
-  file.write(text)
+  // Android copies a string twice on the Java heap, which a large backup can exhaust.
+  file.write(new TextEncoder().encode(text))
   await shareExportFile(file, fileType)
 }
 

@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO'
 import { TextInput } from 'react-native'
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context'
 
-export const FAKE_PDF_PATH = 'file:///cache/Exports/closeout.pdf'
+const FAKE_PDF_PATH = 'file:///cache/Exports/closeout.pdf'
 
 const PHONE_FRAME = { x: 0, y: 0, width: 390, height: 844 }
 const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 }

@@ -4,6 +4,7 @@ import { COUNT_KIND_LABELS, MOVEMENT_KIND_LABELS } from '../../constants/recordL
 import { describeDifference, describePieces } from '../../domain/cashText'
 import { sumBy } from '../../domain/collections'
 import { formatDate } from '../../domain/dates'
+import { joinDetails } from '../../domain/text'
 import {
   bindSumColumn,
   createLabelColumn,
@@ -38,7 +39,7 @@ export function renderExpenseTable(report, money) {
 function describeMovement({ note, expenseCategory }) {
   const expenseText =
     expenseCategory && `Also in Expenses, under ${getCategoryLabel(expenseCategory)}`
-  return [note, expenseText].filter(Boolean).join(' · ')
+  return joinDetails([note, expenseText])
 }
 
 export function renderCashMovementTable({ cashMovements: records }, money) {

@@ -11,7 +11,8 @@ import { SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
 import { formatDayAndTime } from '../../domain/dates'
 import { listPieces } from '../../domain/denominationCounts'
-import { describePieceDifference, formatPieceCount } from './cashLabels'
+import { formatInteger } from '../../domain/text'
+import { describePieceDifference } from './cashLabels'
 
 export default function CountSheet({ floatCount, onClose }) {
   const { money } = useEvent()
@@ -46,11 +47,9 @@ function PieceRow({ denomination, floatCount: { kind, counts, expectedCounts } }
   const { money } = useEvent()
   const count = counts[denomination] ?? 0
   const expectedCount = expectedCounts[denomination] ?? 0
-  const countText = `${formatPieceCount(count)} counted`
+  const countText = `${formatInteger(count)} counted`
   const detailText =
-    count === expectedCount
-      ? countText
-      : `${countText}, ${formatPieceCount(expectedCount)} expected`
+    count === expectedCount ? countText : `${countText}, ${formatInteger(expectedCount)} expected`
   const { text, tone } =
     kind === 'opening'
       ? { text: money.formatAmount(denomination * count) }

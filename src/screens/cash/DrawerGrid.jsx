@@ -6,7 +6,7 @@ import Card from '../../components/Card'
 import { SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
 import { sortAscending } from '../../domain/integerMath'
-import { formatPieceCount } from './cashLabels'
+import { formatInteger } from '../../domain/text'
 
 function getCountTone(count) {
   if (count < 0) return 'danger'
@@ -21,7 +21,7 @@ export default function DrawerGrid({ drawerCounts }) {
     <View style={styles.grid}>
       {denominations.map((denomination) => {
         const count = drawerCounts[denomination] ?? 0
-        const countText = formatPieceCount(count)
+        const countText = formatInteger(count)
         return (
           <View key={denomination} style={styles.cell}>
             <Card

@@ -9,7 +9,8 @@ import { useEvent } from '../../context/EventContext'
 import { isDenominationEntered } from '../../domain/countDraft'
 import { sumCounts } from '../../domain/denominationCounts'
 import { getPayableCounts } from '../../domain/payment'
-import { describePieceDifference, formatPieceCount } from './cashLabels'
+import { formatInteger } from '../../domain/text'
+import { describePieceDifference } from './cashLabels'
 import CountFrame from './CountFrame'
 import TotalCard from './TotalCard'
 import { useRecount } from './useRecount'
@@ -27,7 +28,7 @@ export default function RecountForm({ kind, title, query, onClose }) {
 
   function getNote(denomination) {
     const expectedCount = drawerCounts[denomination] ?? 0
-    const expectedText = `Expected ${formatPieceCount(expectedCount)}`
+    const expectedText = `Expected ${formatInteger(expectedCount)}`
     if (!isDenominationEntered(draft, denomination)) {
       return { text: expectedText, tone: 'secondary' }
     }

@@ -14,8 +14,3 @@ export function describePieceDifference(difference) {
   const text = `${formatInteger(Math.abs(difference))} ${difference < 0 ? 'short' : 'over'}`
   return { text, tone: 'warning' }
 }
-
-/** Writes a number of pieces, with a true minus sign when it is negative. */
-export function formatPieceCount(count) {
-  return formatInteger(count).replace('-', '−')
-}

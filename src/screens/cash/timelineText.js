@@ -4,7 +4,7 @@ import { COUNT_KIND_LABELS, MOVEMENT_KIND_LABELS } from '../../constants/recordL
 import { describeDifference, describePieces } from '../../domain/cashText'
 import { formatTime } from '../../domain/dates'
 import { sumCounts } from '../../domain/denominationCounts'
-import { formatCount } from '../../domain/text'
+import { formatCount, joinDetails } from '../../domain/text'
 import { MOVEMENT_TILES } from './cashLabels'
 
 function describeCount({ kind, localTime, total, difference }, money) {
@@ -31,7 +31,7 @@ function describeMovement(movement, money) {
   return {
     ...MOVEMENT_TILES[kind],
     title: MOVEMENT_KIND_LABELS[kind],
-    subtitle: details.filter(Boolean).join(' · '),
+    subtitle: joinDetails(details),
     amountText: isBreak ? money.formatMoney(sumCounts(outCounts)) : money.formatSignedMoney(amount),
     badge: movement.isVoided ? { label: 'Voided', hue: 'red' } : null,
   }

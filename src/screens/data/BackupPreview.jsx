@@ -7,7 +7,7 @@ import SectionHeader from '../../components/SectionHeader'
 import { SPACING } from '../../constants/theme'
 import { sumBy } from '../../domain/collections'
 import { formatDate, formatTime, toLocalDate, toLocalTime } from '../../domain/dates'
-import { formatCount } from '../../domain/text'
+import { formatCount, joinDetails } from '../../domain/text'
 import BackupEventCard from './BackupEventCard'
 import { listRestoreEntries } from './restorePlan'
 import StepFooter from './StepFooter'
@@ -25,7 +25,7 @@ function describeContent({ events, photos, settings }) {
     photos.length > 0 && formatCount(photos.length, 'photo'),
     settings && 'your settings',
   ]
-  return parts.filter(Boolean).join(' · ')
+  return joinDetails(parts)
 }
 
 function describeSideEffects({ settings }) {

@@ -7,7 +7,7 @@ import HueTile from '../../components/HueTile'
 import { SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
 import { getVariantName } from '../../domain/stock'
-import { formatInteger } from '../../domain/text'
+import { formatInteger, joinDetails } from '../../domain/text'
 
 /** item is a stock row, or { rowNumber, message }, whose tile takes issueHue. */
 export default function StockPreviewRow({ item, issueHue }) {
@@ -35,7 +35,7 @@ export default function StockPreviewRow({ item, issueHue }) {
           {getVariantName({ productName: item.productName, label: item.variantLabel })}
         </AppText>
         <AppText variant="caption" tone="secondary">
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(details)}
         </AppText>
       </View>
       <AppText variant="amount" isTabular>

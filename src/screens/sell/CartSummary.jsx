@@ -22,7 +22,7 @@ const READY_TEXTS = {
 }
 const NO_FLOAT_TEXTS = {
   title: 'One step before your first sale',
-  hint: 'Or switch on Rehearsal to practise first.',
+  hint: 'Or switch on Rehearsal to practice first.',
 }
 
 function describeCartState({ cart, totals, tender, owedAmount }, money) {

@@ -7,6 +7,7 @@ import { SPACING } from '../../constants/theme'
 import { useDialog } from '../../context/DialogContext'
 import { useEvent } from '../../context/EventContext'
 import { sumCounts } from '../../domain/denominationCounts'
+import { joinDetails } from '../../domain/text'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useCheckoutStore } from './CheckoutContext'
 import SaleStrip from './SaleStrip'
@@ -45,7 +46,7 @@ export default function FailedSale({ unsavedSale, isExpanded = false, style }) {
   }
 
   if (!isExpanded) {
-    const detail = [changeText, paymentText].filter(Boolean).join(' · ')
+    const detail = joinDetails([changeText, paymentText])
     return (
       <SaleStrip tone="danger" title={errorMessage} detail={detail} style={style}>
         <Button variant="outline" size="small" label="Try again" onPress={retrySale} />

@@ -3,7 +3,7 @@ import { describePieces } from '../../domain/cashText'
 import { MAX_BREAK_COUNT } from '../../domain/changeCapacity'
 import { countPieces, sumCounts } from '../../domain/denominationCounts'
 import { describeDealTiers } from '../../domain/stock'
-import { formatInteger } from '../../domain/text'
+import { formatInteger, joinDetails } from '../../domain/text'
 
 const COUNT_WORDS = ['three', 'four', 'five', 'six', 'seven', 'eight']
 const FREQUENCY_TEXTS = ['never', 'once', 'twice', ...COUNT_WORDS.map((word) => `${word} times`)]
@@ -36,7 +36,7 @@ export function describeLines(lines) {
 }
 
 /** "One more makes 3 for 10.00", or null when no deal is one item away. */
-export function describeDealHint({ dealHints }, money) {
+function describeDealHint({ dealHints }, money) {
   if (dealHints.length === 0) return null
   return `One more makes ${describeDealTiers([dealHints[0].tier], money)}`
 }
@@ -45,7 +45,7 @@ export function describeDealHint({ dealHints }, money) {
 export function describePricing(cart, totals, money) {
   if (cart.typedTotal !== null) return `Typed total · was ${money.formatAmount(totals.listTotal)}`
   const savingText = totals.dealSaving > 0 && `Deal saves ${money.formatAmount(totals.dealSaving)}`
-  return [savingText, describeDealHint(totals, money)].filter(Boolean).join(' · ') || null
+  return joinDetails([savingText, describeDealHint(totals, money)]) || null
 }
 
 /** "12.00 paid with 20.00", "12.00 paid by Venmo", "10.00 cash + 2.00 by Venmo" or "No charge" */

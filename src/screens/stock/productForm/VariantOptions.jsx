@@ -39,8 +39,8 @@ export default function VariantOptions({ form, variant, hasPhoto }) {
               <PhotoButton form={form} pathPrefix={`${path}.`} subject="variant" />
             </Field>
           )}
-          <Field label="Chip colour">
-            <HuePicker label="Chip colour" value={chipColor.value} onChange={chipColor.onChange} />
+          <Field label="Chip color">
+            <HuePicker label="Chip color" value={chipColor.value} onChange={chipColor.onChange} />
           </Field>
           <FormNumberField
             form={form}

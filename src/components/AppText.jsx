@@ -23,6 +23,7 @@ export default function AppText({
         { color: getToneColor(colors, tone), textAlign: align },
         isTabular && styles.tabular,
         style,
+        textProps.adjustsFontSizeToFit && styles.shrinkable,
       ]}
       {...textProps}
     />
@@ -31,4 +32,6 @@ export default function AppText({
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
+  // iOS shrinks the font but not lineHeight, so a frame rounded down gives the 4-point minimum.
+  shrinkable: { lineHeight: undefined },
 })

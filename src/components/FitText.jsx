@@ -39,7 +39,6 @@ export default function FitText({
       <AppText
         variant={variant}
         numberOfLines={1}
-        adjustsFontSizeToFit
         allowFontScaling={false}
         style={{ fontSize: fullFontSize * scale, lineHeight: Math.ceil(fullFontSize * 1.2) }}
         {...textProps}

@@ -53,7 +53,8 @@ export default function PriceChip({ variant, photoSize }) {
   return (
     <PressableScale
       aria-label={[productName, label, priceText, '·', remainingText].filter(Boolean).join(' ')}
-      aria-valuetext={cartQty > 0 ? `${cartQty} in the cart` : undefined}
+      // TalkBack keeps the previous text when the value becomes undefined.
+      aria-valuetext={cartQty > 0 ? `${cartQty} in the cart` : ''}
       onPress={addToCart}
       style={[
         styles.chip,

@@ -27,7 +27,7 @@ export function describeChangeStatus({ level, bills }, money) {
 
 /** "9 left" or "−1 left" */
 export function describeRemaining(remainingQty) {
-  return `${remainingQty < 0 ? '−' : ''}${formatInteger(Math.abs(remainingQty))} left`
+  return `${formatInteger(remainingQty)} left`
 }
 
 /** "A5 Print, 3 × Frog Wizard" */

@@ -1,16 +1,16 @@
 // Records and file helpers for the tests of backup and restore.
 import { createBackupFile } from '../src/database/backupRepository'
 import { recordCashMovement, refundSale } from '../src/database/cashMovementRepository'
-import { listDeals, saveDeal } from '../src/database/dealRepository'
-import { listFloatCounts, saveFloatCount } from '../src/database/drawerRepository'
+import { saveDeal } from '../src/database/dealRepository'
+import { saveFloatCount } from '../src/database/drawerRepository'
 import { listEvents } from '../src/database/eventRepository'
 import { listExpenses, saveExpense } from '../src/database/expenseRepository'
 import { addQueueItems, listQueueItems } from '../src/database/queueRepository'
 import { selectRecords, TABLE_NAMES } from '../src/database/records'
-import { listSales } from '../src/database/saleRepository'
 import { listVariants } from '../src/database/variantRepository'
 import { listWriteOffs, recordWriteOff } from '../src/database/writeOffRepository'
 import { createEvent, createSale, createVariant } from './factories'
+import { listDeals, listFloatCounts, listSales } from './queries'
 
 /** Creates an open event that has a row in every table, and returns { eventId, variant }. */
 export async function createFullEvent(database, eventFields) {

@@ -2,9 +2,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { AppState, Dimensions } from 'react-native'
 import { getDrawerCounts } from '../src/database/drawerRepository'
-import { listSales } from '../src/database/saleRepository'
 import { PRESS_GUARD_MS } from '../src/hooks/usePressGuard'
 import { createOpenEvent, createVariant, getRemainingQty } from './factories'
+import { listSales } from './queries'
 import { flushUpdates, press, renderEventTab } from './renderApp'
 
 export const PRINT_CHIP = /^A5 Print /

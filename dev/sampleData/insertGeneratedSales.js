@@ -4,9 +4,9 @@ import { createTimestamps, insertRecords, requireRecord } from '../../src/databa
 import { selectSellData } from '../../src/database/sellDataRepository'
 import { sumBy } from '../../src/domain/collections'
 import { parseLocalDate } from '../../src/domain/dates'
-import { addCounts } from '../../src/domain/denominationCounts'
+import { addCounts, subtractCounts } from '../../src/domain/denominationCounts'
 import { roundUp } from '../../src/domain/integerMath'
-import { getSaleNetCounts, listPaymentLabels, settlePayment } from '../../src/domain/payment'
+import { listPaymentLabels, settlePayment } from '../../src/domain/payment'
 import { findFewestPieces } from '../../src/domain/change'
 import { calculateCartTotals } from '../../src/domain/pricing'
 import { createRandom, pickRandom } from './createRandom'
@@ -82,7 +82,10 @@ export function insertGeneratedSales(database, eventId, { dates, saleCount, seed
       const cart = { lines: takeLines(getRandom, unsoldUnits), deals: sellData.deals }
       const { total, lines } = calculateCartTotals(cart)
       const settlement = settleRandomly(getRandom, event, total, drawerCounts)
-      drawerCounts = addCounts(drawerCounts, getSaleNetCounts(settlement))
+      drawerCounts = subtractCounts(
+        addCounts(drawerCounts, settlement.tenderedCounts),
+        settlement.changeCounts,
+      )
       saleLines.push(...lines.map((line, lineIndex) => ({ saleId: id, lineIndex, ...line })))
       sales.push({
         id,

@@ -4,10 +4,10 @@ import { join } from 'node:path'
 import { dumpTables } from '../../test/backupData'
 import { createTestConnection } from '../../test/createTestConnection'
 import { createTestDatabase } from '../../test/factories'
+import { listFloatCounts } from '../../test/queries'
 import { withDatabasePath } from '../../test/withDatabasePath'
 import { parseBackup } from '../formats/backup'
 import { restoreBackup } from './backupRestore'
-import { listFloatCounts } from './drawerRepository'
 import { listEvents } from './eventRepository'
 
 const FIXTURE_DIRECTORY = join(__dirname, '../../test/fixtures/version1')

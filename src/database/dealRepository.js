@@ -32,10 +32,6 @@ export async function deleteEmptyDeals(connection, eventId) {
   )
 }
 
-export function listDeals(database, eventId) {
-  return database.read((connection) => selectDeals(connection, eventId))
-}
-
 /** Creates the deal, or updates the one with input.id. Its variants leave any other deal. */
 export function saveDeal(database, eventId, { id = database.createId(), ...input }) {
   return database.write(async (connection) => {

@@ -1,6 +1,7 @@
 import { expectRefusal } from '../../test/databaseAssertions'
 import { createEvent, createOpenEvent, createVariant } from '../../test/factories'
-import { deleteDeal, listDeals, saveDeal } from './dealRepository'
+import { listDeals } from '../../test/queries'
+import { deleteDeal, saveDeal } from './dealRepository'
 import { deleteProduct } from './productRepository'
 import { listVariants } from './variantRepository'
 

@@ -93,10 +93,6 @@ export function getDrawerCounts(database, eventId) {
   return database.read((connection) => selectDrawerCounts(connection, eventId))
 }
 
-export function listFloatCounts(database, eventId) {
-  return database.read((connection) => selectFloatCounts(connection, eventId))
-}
-
 /**
  * Records a count. The opening count comes first and moves the event from planning to open.
  * A repeated call with the same input.id records nothing. Returns the id.

@@ -1,6 +1,7 @@
 import { expectRefusal } from '../../test/databaseAssertions'
 import { createEvent, createOpenEvent, createTestDatabase } from '../../test/factories'
-import { listFloatCounts, saveFloatCount } from './drawerRepository'
+import { listFloatCounts } from '../../test/queries'
+import { saveFloatCount } from './drawerRepository'
 
 test('a repeated opening count with the same id is recorded once', async () => {
   const database = await createTestDatabase()

@@ -24,10 +24,6 @@ export async function selectProducts(connection, eventId) {
   return products.map((product) => ({ ...product, variants: variantsByProductId.get(product.id) }))
 }
 
-export function listProducts(database, eventId) {
-  return database.read((connection) => selectProducts(connection, eventId))
-}
-
 async function assertUniqueProductName(connection, eventId, productId, name) {
   const products = await selectProductRecords(connection, eventId)
   const nameKey = getNameKey(name)

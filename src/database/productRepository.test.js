@@ -1,6 +1,7 @@
 import { expectRefusal } from '../../test/databaseAssertions'
 import { createEvent, createOpenEvent, createSale, createVariant } from '../../test/factories'
-import { deleteProduct, listProducts, saveProduct } from './productRepository'
+import { listProducts } from '../../test/queries'
+import { deleteProduct, saveProduct } from './productRepository'
 import { voidSale } from './saleRepository'
 import { addStock, listVariants, setVariantsHidden } from './variantRepository'
 

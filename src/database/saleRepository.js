@@ -41,10 +41,6 @@ export function selectSales(connection, eventId) {
   return selectRecords(connection, SALES_WITH_LINES_SQL, [eventId])
 }
 
-export function listSales(database, eventId) {
-  return database.read((connection) => selectSales(connection, eventId))
-}
-
 function listVariantIds(lines) {
   return lines.map((line) => line.variantId).filter((variantId) => variantId !== null)
 }

@@ -7,7 +7,8 @@ import {
   createVariant,
   failNextWrite,
 } from '../../test/factories'
-import { listSales, recordSale, undoSale, updateSalePayment, voidSale } from './saleRepository'
+import { listSales } from '../../test/queries'
+import { recordSale, undoSale, updateSalePayment, voidSale } from './saleRepository'
 
 const TWENTY = { tenderedCounts: { 2000: 1 } }
 

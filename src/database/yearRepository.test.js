@@ -1,7 +1,8 @@
 import { createFullEvent } from '../../test/figureFactories'
+import { listSales } from '../../test/queries'
 import { getEventYear } from '../domain/yearFigures'
 import { getEventFigures } from './reportRepository'
-import { listSales, voidSale } from './saleRepository'
+import { voidSale } from './saleRepository'
 import { getYearFigures } from './yearRepository'
 
 function listItemTotals({ items }) {

@@ -2,7 +2,7 @@
 import { MAX_CHANGE_DUE } from '../constants/limits'
 import { DEFAULT_PAYMENT_LABEL } from '../constants/records'
 import { calculateChange } from './change'
-import { addCounts, subtractCounts, sumCounts } from './denominationCounts'
+import { addCounts, sumCounts } from './denominationCounts'
 import { RuleError } from './RuleError'
 import { paymentSchema } from './schemas/cash'
 import { parseOrThrow } from './schemas/fields'
@@ -16,11 +16,6 @@ export function listPaymentLabels(event) {
 export function getPayableCounts(drawerCounts, tenderedCounts) {
   const presentEntries = Object.entries(drawerCounts).filter(([, count]) => count > 0)
   return addCounts(Object.fromEntries(presentEntries), tenderedCounts)
-}
-
-/** Returns the pieces that a sale leaves in the drawer; entries are negative for change given. */
-export function getSaleNetCounts({ tenderedCounts, changeCounts }) {
-  return subtractCounts(tenderedCounts, changeCounts)
 }
 
 /**

@@ -2,9 +2,9 @@
 import { selectCashMovements } from '../../src/database/cashMovementRepository'
 import { listQueueItems } from '../../src/database/queueRepository'
 import { getEventFigures } from '../../src/database/reportRepository'
-import { listSales } from '../../src/database/saleRepository'
 import { getSellData } from '../../src/database/sellDataRepository'
 import { buildDayFigures } from '../../src/domain/eventFigures'
+import { listSales } from '../queries'
 import { getExpectedFigures, getExpectedTotals, sumByKey } from './expectedFigures'
 import { getValue } from './modelPieces'
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { listFloatCounts } from '../../src/database/drawerRepository'
 import { failNextWrite } from '../factories'
+import { listFloatCounts } from '../queries'
 import { press } from '../renderApp'
 import { setUpSellTests } from '../sellActions'
 import { enterCounts, renderCashTab, SAVE_ERROR } from './cashActions'

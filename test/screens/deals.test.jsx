@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native'
-import { listDeals, saveDeal } from '../../src/database/dealRepository'
+import { saveDeal } from '../../src/database/dealRepository'
 import { closeEvent } from '../../src/database/eventRepository'
 import { createOpenEvent, failNextWrite } from '../factories'
 import { fillFields, getFieldError } from '../formFields'
+import { listDeals } from '../queries'
 import { enterText, press } from '../renderApp'
 import { createProduct, renderStock, SAVE_ERROR } from './stockHelpers'
 

@@ -2,8 +2,9 @@
 import * as z from 'zod'
 import { describeMoneyError, parseMoney } from '../money'
 
+// `continue` lets the rules of the enclosing form run too, so that every error shows at once.
 function createIssue(context, message) {
-  context.addIssue({ code: 'custom', message })
+  context.addIssue({ code: 'custom', message, continue: true })
   return z.NEVER
 }
 

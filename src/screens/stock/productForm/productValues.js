@@ -30,10 +30,7 @@ export function createProductFormSchema(money) {
     restockThreshold: optionalQtySchema,
     newPhoto: newPhotoSchema,
   })
-  // `when` reports a missing label together with the errors of other fields, not after them.
-  const variantsSchema = z
-    .array(variantFormSchema)
-    .superRefine(requireVariantLabels, { when: () => true })
+  const variantsSchema = z.array(variantFormSchema).superRefine(requireVariantLabels)
 
   return productSchema
     .extend({ newPhoto: newPhotoSchema, variants: variantsSchema })

@@ -17,8 +17,9 @@ function createScene(name, steps, { sample = true, eventName } = {}) {
   return { name, sample, run }
 }
 
+// The last match is the sheet's when a tablet's side panel shows the same field.
 function fillField(label, text) {
-  return (page) => page.getByLabel(label, { exact: true }).fill(text)
+  return (page) => page.getByLabel(label, { exact: true }).last().fill(text)
 }
 
 function holdButton(name) {

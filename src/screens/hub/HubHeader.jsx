@@ -11,6 +11,7 @@ import StatusBadge from '../../components/StatusBadge'
 import { HEADER_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '../../constants/theme'
 import { useEvent } from '../../context/EventContext'
 import { describeEventDay } from '../../domain/dates'
+import { useLayout } from '../../hooks/useLayout'
 import { useToday } from '../../hooks/useToday'
 
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 }
@@ -19,6 +20,7 @@ export default function HubHeader() {
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
   const { event, isClosed } = useEvent()
+  const { isNarrow } = useLayout()
   const dayText = describeEventDay(event, useToday())
   const insetStyle = { marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right }
 
@@ -37,7 +39,7 @@ export default function HubHeader() {
         style={styles.titles}
       >
         <View style={styles.row}>
-          <AppText variant="header" style={styles.text} {...LINE_PROPS}>
+          <AppText variant={isNarrow ? 'action' : 'header'} style={styles.text} {...LINE_PROPS}>
             {event.name}
           </AppText>
           <Icon name="chevron-down" size={14} tone="secondary" />

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { DARK_COLORS } from '../../src/constants/theme'
 import { listEvents } from '../../src/database/eventRepository'
 import { loadSettings, updateStoredSettings } from '../../src/database/settingsStorage'
@@ -23,7 +23,7 @@ async function renderSettingsWithData() {
 async function createEventFromEmptyList(database) {
   await press('Create an event')
   await enterText('Event name', 'Spring Zine Fest')
-  await press('Save')
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }))
   await screen.findByText('No products yet')
   const [event] = await listEvents(database)
   return event

@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { MAX_CONTENT_WIDTH, SPACING } from '../constants/theme'
+import { sortAscending } from '../domain/integerMath'
 import { denominationSchema, denominationsSchema } from '../domain/schemas/fields'
 import { createMoneyTextSchema } from '../domain/schemas/formFields'
 import AddValueSheet from './AddValueSheet'
@@ -21,10 +22,6 @@ function countColumns({ width, fontScale }, labels) {
   const gridWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACING.lg
   const cellWidth = CELL_PADDING_WIDTH + labelLength * DIGIT_WIDTH * fontScale
   return Math.max(1, Math.floor(gridWidth / cellWidth))
-}
-
-function sortAscending(denominations) {
-  return [...denominations].sort((left, right) => left - right)
 }
 
 /** currency is an entry of CURRENCIES. lockedDenominations cannot be removed from value. */

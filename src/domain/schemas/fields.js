@@ -16,6 +16,7 @@ import {
 import { getCurrency } from '../../constants/currencies'
 import { isLocalDate } from '../dates'
 import { omitZeroCounts } from '../denominationCounts'
+import { sortAscending } from '../integerMath'
 import { RuleError } from '../RuleError'
 import { formatInteger } from '../text'
 
@@ -106,7 +107,7 @@ export const denominationsSchema = z
   .min(1, 'Choose at least one bill or coin')
   .max(MAX_DENOMINATIONS_PER_EVENT, `Use ${MAX_DENOMINATIONS_PER_EVENT} bills and coins or fewer`)
   .refine(hasUniqueValues, 'Each bill or coin can be listed only once')
-  .transform((denominations) => [...denominations].sort((left, right) => left - right))
+  .transform(sortAscending)
 
 export const countsSchema = createCountsSchema(
   MAX_PIECES_PER_COUNT,
